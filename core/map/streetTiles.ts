@@ -1,12 +1,12 @@
 /** The street tiles that the importer writes and the built-in map draws. */
 
 /** Tile zooms, in the tile scheme's own numbering. The map enlarges the deepest ones. */
-export const STREET_TILE_ZOOMS = { min: 8, max: 14 } as const;
+export const STREET_TILE_ZOOMS = { min: 8, max: 15 } as const;
 export const STREET_TILE_PATH = '/tiles/streets/{z}/{x}/{y}';
 
 /** Each layer's name and its features' properties. */
 export interface StreetLayers {
-  /** The area that a region has data for. It hides the world's coarser coastline. */
+  /** The land that a region has data for. It hides the world's coarser coastline. */
   ground: Record<string, never>;
   /** Polygons: the sea, lakes and wide rivers. Drawn over `ground`. */
   water: Record<string, never>;
