@@ -1,0 +1,48 @@
+import { queryOptions } from '@tanstack/react-query';
+
+import type { SearchRequest } from '@/core/api/requests';
+import { type LatLon, pointOf } from '@/core/geo/point';
+import { MAX_NEARBY_RESULTS } from '@/core/model/place';
+import type { PlacesApi, SearchAnswer } from '@/services/api/PlacesApi';
+
+import type { NearbySearch } from './createSelection';
+
+const NEARBY_RADIUS_M = 1500;
+const WIDE_RADIUS_M = 5000;
+
+export interface TextSearch extends SearchRequest {
+  /** False while the user is typing, when only suggestions may be asked for. */
+  submitted: boolean;
+}
+
+/** The answer carries its search, since it stays on show while the next one loads. */
+export const textSearchQuery = (api: PlacesApi, search: TextSearch) =>
+  queryOptions({
+    queryKey: ['search', search],
+    async queryFn({ signal }): Promise<SearchAnswer & { search: TextSearch }> {
+      const { submitted, ...request } = search;
+      const answer = submitted
+        ? await api.search(request, signal)
+        : { places: await api.autocomplete(request, signal), partial: false };
+      return { ...answer, search };
+    },
+  });
+
+export const nearbyQuery = (api: PlacesApi, { category, center }: NearbySearch) =>
+  queryOptions({
+    queryKey: ['nearby', category, center],
+    async queryFn({ signal }) {
+      const within = async (radiusM: number) => {
+        const places = await api.nearby({ category, center, radiusM }, signal);
+        return { radiusM, places: places.slice(0, MAX_NEARBY_RESULTS) };
+      };
+      const close = await within(NEARBY_RADIUS_M);
+      return close.places.length > 0 ? close : within(WIDE_RADIUS_M);
+    },
+  });
+
+export const addressQuery = (api: PlacesApi, place: LatLon) =>
+  queryOptions({
+    queryKey: ['address', pointOf(place)],
+    queryFn: ({ signal }) => api.reverse(pointOf(place), signal),
+  });
