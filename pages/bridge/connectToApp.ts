@@ -1,0 +1,34 @@
+/** A page's side of the bridge to `EmbeddedPage`, in a WebView or an iframe. */
+import type { PageMessage } from '@/core/bridge/pages';
+
+declare global {
+  interface Window {
+    ReactNativeWebView?: { postMessage(json: string): void };
+  }
+}
+
+export interface App<Event> {
+  emit(event: Event): void;
+  /** Has the app replace this page with a fresh copy and send its state again. */
+  restart(): void;
+}
+
+function post(message: PageMessage<unknown>): void {
+  const json = JSON.stringify(message);
+  if (window.ReactNativeWebView) window.ReactNativeWebView.postMessage(json);
+  else window.parent.postMessage(json, window.origin);
+}
+
+/** Starts listening, and tells the app that it may send commands. */
+export function connectToApp<Command, Event>(onCommand: (command: Command) => void): App<Event> {
+  window.addEventListener('message', ({ source, data }) => {
+    // A WebView's page is its own parent, and the app's injected script posts from inside it.
+    if (source === window.parent && typeof data === 'string')
+      onCommand(JSON.parse(data) as Command);
+  });
+  post({ kind: 'ready' });
+  return {
+    emit: (event) => post({ kind: 'event', event }),
+    restart: () => post({ kind: 'restart' }),
+  };
+}
