@@ -3,6 +3,7 @@
 export const colors = {
   /** For text and filled buttons; `mapAccent` is too light for them at WCAG AA. */
   accent: '#0066D6',
+  accentOnDark: '#9CC9FF',
   accentTint: '#F0F8FF',
   accentTintStrong: '#EAF2FF',
   text: '#333333',
@@ -59,6 +60,7 @@ export const size = {
 export const shadows = {
   floating: '0 2px 4px rgba(0, 0, 0, 0.25)',
   drawer: '0 -2px 4px rgba(0, 0, 0, 0.15)',
+  dialog: '0 4px 8px rgba(0, 0, 0, 0.3)',
 } as const;
 
 export const fonts = {

@@ -1,0 +1,22 @@
+import { Text as NativeText, type TextProps } from 'react-native';
+
+import { typography } from '@/style/theme';
+import { colors } from '@/style/tokens';
+
+// Past this, the map has no room left between its cards.
+const MAX_FONT_SCALE = 1.6;
+
+interface Props extends TextProps {
+  variant?: keyof typeof typography;
+  color?: string;
+}
+
+export function Text({ variant = 'body', color = colors.text, style, ...props }: Props) {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[typography[variant], { color }, style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,7 @@
+import { Animated } from 'react-native';
+
+// Paper's fields always ask for the native driver, which a browser lacks and warns about.
+const { timing } = Animated;
+Object.assign(Animated, {
+  timing: (value, config) => timing(value, { ...config, useNativeDriver: false }),
+} satisfies Pick<typeof Animated, 'timing'>);

@@ -1,0 +1,44 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import { format } from 'node:util';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-font', () => ({
+  useFonts: () => [true, null],
+  isLoaded: () => true,
+  loadAsync: async () => undefined,
+}));
+jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-intent-launcher', () => ({
+  ActivityAction: { LOCATION_SOURCE_SETTINGS: 'android.settings.LOCATION_SOURCE_SETTINGS' },
+  startActivityAsync: jest.fn(async () => ({ resultCode: 0 })),
+}));
+jest.mock('expo-haptics', () => ({
+  ImpactFeedbackStyle: { Heavy: 'heavy' },
+  impactAsync: jest.fn(async () => undefined),
+  selectionAsync: jest.fn(async () => undefined),
+}));
+
+// The swipeable row says this under Jest only, where no callback becomes a worklet.
+const HARMLESS = /Some of the callbacks in the gesture are worklets/;
+
+let complaints = [];
+for (const level of ['error', 'warn']) {
+  console[level] = (...parts) => void complaints.push(format(...parts));
+}
+
+beforeEach(async () => {
+  complaints = [];
+  await jest.requireMock('@react-native-async-storage/async-storage').clear();
+});
+
+afterEach(() => {
+  expect(complaints.filter((text) => !HARMLESS.test(text))).toEqual([]);
+});
