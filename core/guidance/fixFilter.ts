@@ -1,0 +1,114 @@
+/** Decides which fixes to believe, knowing nothing of the route, and works out how we move. */
+import { bearingDeg, blendPoints, distanceM, type LatLon } from '@/core/geo/point';
+import type { Fix } from '@/core/model/fix';
+
+import { type ModeThresholds, RULES } from './thresholds';
+
+/** A believed fix with its gaps filled. */
+export interface Motion extends LatLon {
+  timeMs: number;
+  accuracyM: number;
+  speedMps: number;
+  /** Absent while standing. */
+  courseDeg?: number;
+  /** Whether the speed is the receiver's own, which is far better than one from positions. */
+  measured: boolean;
+}
+
+export interface FixFilter {
+  believed?: Motion;
+  /** The speed that the last two believed positions imply, whatever the receiver said. */
+  paceMps: number;
+  /** Speed and course are worked out from here when the receiver gives none. */
+  anchor?: Fix;
+  /** The latest fixes in a row that can't be reached from the believed one. */
+  doubted: readonly Fix[];
+}
+
+export const NO_FIXES: FixFilter = { paceMps: 0, doubted: [] };
+
+/** How far consecutive fixes scatter beyond their stated accuracy. */
+const SCATTER_M = 25;
+/** Fixes that are delivered in a burst would otherwise imply any speed. */
+const SHORTEST_INTERVAL_S = 0.1;
+
+const accuracyOf = (fix: Fix): number =>
+  Math.max(RULES.finestAccuracyM, fix.accuracyM ?? RULES.usualAccuracyM);
+
+export const secondsBetween = (from: { timeMs: number }, to: { timeMs: number }): number =>
+  Math.max(SHORTEST_INTERVAL_S, (to.timeMs - from.timeMs) / 1000);
+
+export const isUsable = (fix: Fix): boolean =>
+  Number.isFinite(fix.lat + fix.lon) && accuracyOf(fix) <= RULES.coarsestAccuracyM;
+
+/** The furthest that someone last seen at `speedMps` may have gone. */
+export function reachM(speedMps: number, elapsedS: number, limits: ModeThresholds): number {
+  const fastestMps = Math.min(
+    speedMps + (limits.accelerationMps2 * elapsedS) / 2,
+    limits.topSpeedMps,
+  );
+  return Math.max(fastestMps, 1.3 * speedMps) * elapsedS;
+}
+
+function canReach(from: Fix, to: Fix, paceMps: number, limits: ModeThresholds): boolean {
+  const speedMps = Math.max(paceMps, from.speedMps ?? 0, to.speedMps ?? limits.usualSpeedMps);
+  const scatterM = SCATTER_M + Math.max(accuracyOf(from), accuracyOf(to));
+  return distanceM(from, to) <= scatterM + reachM(speedMps, secondsBetween(from, to), limits);
+}
+
+/** Whether the fixes follow on from each other, or at least lie evenly along one track. */
+function agree([first, middle, last]: readonly Fix[], limits: ModeThresholds): boolean {
+  if (!first || !middle || !last) return false;
+  if (canReach(first, middle, 0, limits) && canReach(middle, last, 0, limits)) return true;
+  return distanceM(middle, blendPoints(first, last, 0.5)) <= distanceM(first, last) / 5;
+}
+
+/** Speed and course from positions, over a stretch long enough to stand out from the noise. */
+function inferMotion(anchor: Fix, fix: Fix, previous: Motion | undefined) {
+  const stretchM = 1.5 * accuracyOf(fix);
+  const movedM = distanceM(anchor, fix);
+  const elapsedS = secondsBetween(anchor, fix);
+  if (movedM >= stretchM) {
+    return { anchor: fix, speedMps: movedM / elapsedS, courseDeg: bearingDeg(anchor, fix) };
+  }
+  return {
+    anchor: stretchM / elapsedS < RULES.movingMps ? fix : anchor,
+    speedMps: Math.min(previous?.speedMps ?? 0, stretchM / elapsedS),
+    courseDeg: previous?.courseDeg,
+  };
+}
+
+function believe(fix: Fix, before: Fix, from: FixFilter, limits: ModeThresholds): FixFilter {
+  const inferred = inferMotion(from.anchor ?? fix, fix, from.believed);
+  const speedMps = fix.speedMps ?? Math.min(inferred.speedMps, limits.topSpeedMps);
+  return {
+    believed: {
+      lat: fix.lat,
+      lon: fix.lon,
+      timeMs: fix.timeMs,
+      accuracyM: accuracyOf(fix),
+      speedMps,
+      courseDeg: speedMps >= RULES.movingMps ? (fix.courseDeg ?? inferred.courseDeg) : undefined,
+      measured: fix.speedMps !== undefined,
+    },
+    paceMps: distanceM(before, fix) / secondsBetween(before, fix),
+    anchor: inferred.anchor,
+    doubted: [],
+  };
+}
+
+/** `jump` is a believed fix that doesn't follow on from the one believed before it. */
+export function filterFix(
+  filter: FixFilter,
+  fix: Fix,
+  limits: ModeThresholds,
+): { filter: FixFilter; verdict: 'steady' | 'jump' | 'doubted' } {
+  const { believed } = filter;
+  if (!believed || canReach(believed, fix, filter.paceMps, limits)) {
+    return { filter: believe(fix, believed ?? fix, filter, limits), verdict: 'steady' };
+  }
+  const doubted = [...filter.doubted, fix].slice(-RULES.agreeingFixes);
+  if (!agree(doubted, limits)) return { filter: { ...filter, doubted }, verdict: 'doubted' };
+  const afresh = { ...NO_FIXES, anchor: doubted[0] };
+  return { filter: believe(fix, doubted[1] ?? fix, afresh, limits), verdict: 'jump' };
+}
