@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { latLonSchema, latSchema, lonSchema } from './point';
+import { CATEGORIES, PLACE_KINDS } from './place';
+import { boundsSchema, latLonSchema, latSchema, lonSchema } from './point';
 import { TRAVEL_MODES, waypointSchema } from './route';
 
 export const MAX_NAME_LENGTH = 60;
@@ -50,6 +51,10 @@ export const recentSearchSchema = z.object({
   placeRef: z.string().optional(),
   lat: latSchema.optional(),
   lon: lonSchema.optional(),
+  address: z.string().optional(),
+  kind: z.enum(PLACE_KINDS).optional(),
+  category: z.enum(CATEGORIES).optional(),
+  bounds: boundsSchema.optional(),
   at: z.iso.datetime(),
 });
 export type RecentSearch = z.infer<typeof recentSearchSchema>;

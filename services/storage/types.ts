@@ -10,22 +10,40 @@ export interface StoredValue<Value> {
   set(value: Value): void;
 }
 
-/** Newest first. A write resolves once it is on the device, and rejects if it is not. */
-export interface StoredList<Item, Draft> {
-  store: Store<{ items: readonly Item[] }>;
-  add(draft: Draft): Promise<void>;
+export interface ListState<Item> {
+  /** Newest first. */
+  items: readonly Item[];
+  /** Records that are damaged or from a later release. They stay on the device, untouched. */
+  unreadableCount: number;
+  /** The device would not say what it holds, so `items` may be incomplete. */
+  readFailed: boolean;
 }
 
-export type PlaceDraft = Pick<SavedPlace, 'name' | 'lat' | 'lon' | 'address'>;
+/** Puts a removed record back. */
+export type Undo = () => Promise<void>;
+
+/** A write resolves once it is on the device, and rejects if it is not. */
+export interface StoredList<Item, Draft> {
+  store: Store<ListState<Item>>;
+  add(draft: Draft): Promise<void>;
+  remove(item: Item): Promise<Undo>;
+  reload(): Promise<void>;
+}
+
+export type PlaceEdits = Partial<Pick<SavedPlace, 'name' | 'note' | 'colour'>>;
+export type PlaceDraft = Pick<SavedPlace, 'name' | 'lat' | 'lon' | 'address'> & PlaceEdits;
 export type TripDraft = Omit<SavedTrip, 'id' | 'createdAt'>;
 
 /** Everything that the app keeps on the device. */
 export interface Storage {
   settings: { store: Store<Settings>; update(changes: Partial<Settings>): void };
-  places: StoredList<SavedPlace, PlaceDraft>;
+  places: StoredList<SavedPlace, PlaceDraft> & {
+    edit(place: SavedPlace, edits: PlaceEdits): Promise<void>;
+  };
   trips: StoredList<SavedTrip, TripDraft>;
   recents: {
     store: Store<{ items: readonly RecentSearch[] }>;
+    /** Replaces an earlier search for the same place, or for the same words. */
     remember(search: Omit<RecentSearch, 'id' | 'at'>): void;
     clear(): void;
   };
