@@ -19,4 +19,7 @@ config.resolver.resolveRequest = (context, name, platform) =>
     platform,
   );
 
+// The web build inlines the app's config, and Metro would not notice a change to it.
+config.cacheVersion = process.env.BACKEND_URL ?? '';
+
 module.exports = config;

@@ -11,9 +11,9 @@ export interface BuildSettings {
 
 const settings = Constants.expoConfig?.extra as Partial<BuildSettings> | undefined;
 
-/** The web app is served by the backend; a phone can only be told where that is. */
+/** Without a setting, the web app calls the backend that served it. */
 export const backendUrl: string =
-  Platform.OS === 'web' ? location.origin : (settings?.backendUrl ?? 'http://localhost:8080');
+  settings?.backendUrl ?? (Platform.OS === 'web' ? location.origin : 'http://localhost:8080');
 
 export const hasGoogleMap: boolean = Platform.select({ ...settings?.googleMaps }) ?? false;
 

@@ -22,7 +22,7 @@ export async function createServices(api: PlacesApi) {
   const camera = await createCameraController(edges);
   const guidance = await createGuidance({ ...edges, camera });
   const selection = createSelection({ ...edges, camera });
-  const planner = createPlanner({ ...edges, camera });
+  const planner = createPlanner({ ...edges, camera, guidance });
   return { ...edges, camera, guidance, selection, planner };
 }
 

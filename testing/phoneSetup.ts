@@ -9,6 +9,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-webview', () => jest.requireActual('./webView'));
 jest.mock('expo-font', () => ({
   useFonts: () => [true, null],
   isLoaded: () => true,

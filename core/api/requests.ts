@@ -10,6 +10,8 @@ export interface SearchRequest {
   text: string;
   /** Favours nearby matches and gives each result a distance. */
   near?: LatLon;
+  /** The text may be unfinished, so a famous completion can outrank an obscure exact name. */
+  typing?: boolean;
 }
 
 export interface NearbyRequest {
@@ -26,4 +28,5 @@ export interface RouteRequest<Mode extends TravelMode = TravelMode> {
   headingDeg?: number;
 }
 
-export type PanoRequest = LatLon | { id: string };
+/** `from` names the panorama just left, which then always gets a link back. */
+export type PanoRequest = LatLon | { id: string; from?: string };

@@ -1,0 +1,45 @@
+/** Runs the backend on the local network, and Expo's dev server with the app pointed at it. */
+import 'dotenv/config';
+
+import { spawn } from 'node:child_process';
+import { networkInterfaces } from 'node:os';
+import { createInterface } from 'node:readline';
+
+function localNetworkAddress(): string {
+  const addresses = Object.values(networkInterfaces())
+    .flatMap((entries) => entries ?? [])
+    .filter(({ family, internal }) => family === 'IPv4' && !internal)
+    .map(({ address }) => address);
+  // Home Wi-Fi is nearly always 192.168; containers and VPNs take the other private ranges.
+  const address = addresses.find((each) => each.startsWith('192.168.')) ?? addresses[0];
+  if (address) return address;
+  console.error('This computer is on no local network. Join the Wi-Fi that the phone is on.');
+  process.exit(1);
+}
+
+function startExpo(backendUrl: string) {
+  // Expo Go can't show Google's map, so a key means a development build.
+  const keyed = process.env.GOOGLE_MAPS_ANDROID_KEY || process.env.GOOGLE_MAPS_IOS_KEY;
+  const options = [keyed ? '--dev-client' : '--go', ...process.argv.slice(2)];
+  console.log(`The app will call the backend at ${backendUrl}. Set BACKEND_URL to change that.`);
+  return spawn(process.execPath, [require.resolve('expo/bin/cli'), 'start', ...options], {
+    stdio: 'inherit',
+    env: { ...process.env, BACKEND_URL: backendUrl, EXPO_NO_TELEMETRY: '1' },
+  });
+}
+
+const backend = spawn(process.execPath, ['dist/server/cli.js'], {
+  stdio: ['ignore', 'pipe', 'inherit'],
+  env: { ...process.env, HOST: process.env.HOST || '0.0.0.0' },
+});
+backend.on('exit', (code) => (process.exitCode = code ?? 0));
+process.on('exit', () => backend.kill());
+
+createInterface(backend.stdout).on('line', (line) => {
+  console.log(line);
+  const port = /ready at \S+:(\d+)/.exec(line)?.[1];
+  if (!port) return;
+  const expo = startExpo(process.env.BACKEND_URL || `http://${localNetworkAddress()}:${port}`);
+  expo.on('exit', () => backend.kill());
+  backend.on('exit', () => expo.kill());
+});
