@@ -1,6 +1,6 @@
-/** The seams between the HTTP layer and the local data behind it. */
-import type { RegionInfo } from '@/core/api/replies';
-import type { NearbyRequest, RouteRequest, SearchRequest } from '@/core/api/requests';
+/** The seams between the HTTP layer and what answers behind it: local data and online services. */
+import type { PanoFace, PanoReply, RegionInfo } from '@/core/api/replies';
+import type { NearbyRequest, PanoRequest, RouteRequest, SearchRequest } from '@/core/api/requests';
 import type { LatLon } from '@/core/geo/point';
 import type { PlaceResult } from '@/core/model/place';
 import type { Route, RoutedMode } from '@/core/model/route';
@@ -41,4 +41,46 @@ export interface DataOptions {
   /** Empty for the sample cities. */
   regionFiles: string[];
   onProgress: (message: string) => void;
+}
+
+/** Writes a line for the operator. */
+export type Warn = (message: string) => void;
+
+/** Who an online service is being asked for. */
+export interface Caller {
+  /** Language tags, best first. */
+  languages: string[];
+  /** Aborts when the client goes away. */
+  signal: AbortSignal;
+}
+
+export interface Geocoder {
+  search(request: SearchRequest, caller: Caller): Promise<PlaceResult[]>;
+  addressAt(point: LatLon, caller: Caller): Promise<string | null>;
+}
+
+export interface NearbyFinder {
+  /** The nearest places, nearest first. */
+  nearby(request: NearbyRequest, caller: Caller): Promise<PlaceResult[]>;
+}
+
+export interface Router {
+  routes(request: RouteRequest<RoutedMode>, caller: Caller): Promise<Route[]>;
+}
+
+export interface StreetView {
+  pano(request: PanoRequest, signal: AbortSignal): Promise<PanoReply>;
+  image(
+    panoId: string,
+    face: PanoFace,
+    signal: AbortSignal,
+  ): Promise<{ contentType: string; body: Buffer }>;
+}
+
+/** The services that the settings turn on. Each rejects with a `Failure` when it can't answer. */
+export interface OnlineServices {
+  geocoder?: Geocoder;
+  nearbyFinder?: NearbyFinder;
+  routers: Partial<Record<RoutedMode, Router>>;
+  streetView?: StreetView;
 }

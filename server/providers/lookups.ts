@@ -1,0 +1,91 @@
+/**
+ * Runs a provider's lookups. Identical ones share one run, a run that nobody waits for is dropped,
+ * every run has a deadline, and answers (never failures) may be kept in a bounded cache.
+ */
+import { LRUCache } from 'lru-cache';
+
+import { Failure } from '@/server/failure';
+
+/** Measured as the length of the answers' JSON. */
+const MAX_CACHE_SIZE = 4_000_000;
+
+const abandoned = () => new Failure('abandoned', 'The client has gone.');
+
+export interface LookupOptions {
+  deadlineMs: number;
+  /** How long answers are kept; not at all when left out. */
+  keepMs?: number;
+}
+
+interface Run<Answer> {
+  answer: Promise<Answer>;
+  controller: AbortController;
+  waiting: number;
+}
+
+export class Lookups<Answer extends object> {
+  readonly #name: string;
+  readonly #deadlineMs: number;
+  readonly #cache?: LRUCache<string, Answer>;
+  readonly #runs = new Map<string, Run<Answer>>();
+
+  constructor(name: string, { deadlineMs, keepMs }: LookupOptions) {
+    this.#name = name;
+    this.#deadlineMs = deadlineMs;
+    if (keepMs) {
+      this.#cache = new LRUCache({
+        ttl: keepMs,
+        maxSize: MAX_CACHE_SIZE,
+        sizeCalculation: (answer, key) => key.length + JSON.stringify(answer).length,
+      });
+    }
+  }
+
+  /** `signal` says that this caller has gone; the one given to `load` says that all have. */
+  async get(
+    key: string,
+    signal: AbortSignal,
+    load: (signal: AbortSignal) => Promise<Answer>,
+  ): Promise<Answer> {
+    const kept = this.#cache?.get(key);
+    if (kept) return kept;
+    if (signal.aborted) throw abandoned();
+
+    const current = this.#runs.get(key);
+    const run = current && !current.controller.signal.aborted ? current : this.#start(key, load);
+    const leave = () => {
+      if (--run.waiting === 0) run.controller.abort(abandoned());
+    };
+    run.waiting++;
+    signal.addEventListener('abort', leave);
+    try {
+      return await run.answer;
+    } finally {
+      signal.removeEventListener('abort', leave);
+    }
+  }
+
+  #start(key: string, load: (signal: AbortSignal) => Promise<Answer>): Run<Answer> {
+    const controller = new AbortController();
+    const deadline = setTimeout(() => {
+      controller.abort(new Failure('provider_timeout', `${this.#name} did not answer in time.`));
+    }, this.#deadlineMs);
+    const answer = load(controller.signal)
+      .then((loaded) => {
+        this.#cache?.set(key, loaded);
+        return loaded;
+      })
+      .catch((error: unknown) => {
+        // Also stops whatever else the run had asked for in parallel.
+        controller.abort(error);
+        throw controller.signal.reason;
+      })
+      .finally(() => {
+        clearTimeout(deadline);
+        if (this.#runs.get(key) === run) this.#runs.delete(key);
+      });
+    const run = { answer, controller, waiting: 0 };
+    this.#runs.set(key, run);
+    return run;
+  }
+}

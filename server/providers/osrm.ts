@@ -1,0 +1,62 @@
+/** Routes from an OSRM server. A server has one travel mode, whatever its address asks for. */
+import { z } from 'zod';
+
+import type { RouteRequest } from '@/core/api/requests';
+import type { LatLon } from '@/core/geo/point';
+import { MAX_ROUTES, type Route, type RoutedMode } from '@/core/model/route';
+import { routesFromOsrm } from '@/server/routes/osrmReply';
+import type { Router } from '@/server/sources';
+
+import { Lookups } from './lookups';
+import type { Connection } from './upstream';
+
+const KEEP_MS = 10 * 60_000;
+/** With no limit, OSRM routes a point in mid-ocean from some far coast. */
+const SNAP_RADIUS_M = 5000;
+const HEADING_TOLERANCE_DEG = 45;
+/** OSRM ignores these, but a proxy in front of several servers may choose by them. */
+const PROFILES: Record<RoutedMode, string> = { drive: 'driving', walk: 'foot', bicycle: 'bike' };
+
+const snapsSchema = z.object({
+  waypoints: z.array(z.object({ distance: z.number().default(0) })).default([]),
+});
+
+function readRoutes(body: unknown): Route[] {
+  const routes = routesFromOsrm(body, 5);
+  const { waypoints } = snapsSchema.parse(body);
+  return waypoints.some(({ distance }) => distance > SNAP_RADIUS_M) ? [] : routes;
+}
+
+const lonLat = ({ lat, lon }: LatLon) => `${lon.toFixed(6)},${lat.toFixed(6)}`;
+
+function pathOf({ from, to, mode, headingDeg }: RouteRequest<RoutedMode>): string {
+  const options = [
+    `alternatives=${MAX_ROUTES - 1}`,
+    'steps=true',
+    'overview=full',
+    'geometries=polyline',
+    `radiuses=${SNAP_RADIUS_M};${SNAP_RADIUS_M}`,
+  ];
+  if (headingDeg !== undefined) {
+    options.push(`bearings=${Math.round(headingDeg)},${HEADING_TOLERANCE_DEG};`);
+  }
+  return `/route/v1/${PROFILES[mode]}/${lonLat(from)};${lonLat(to)}?${options.join('&')}`;
+}
+
+export function createOsrm({ upstream, baseUrl, deadlineMs }: Connection): Router {
+  const lookups = new Lookups<Route[]>(upstream.name, { deadlineMs, keepMs: KEEP_MS });
+
+  async function ask(request: RouteRequest<RoutedMode>, signal: AbortSignal): Promise<Route[]> {
+    const reply = await upstream.send({ url: baseUrl + pathOf(request), signal });
+    // "No route" arrives as HTTP 400.
+    const routes = upstream.readJson(reply, readRoutes, [200, 400]);
+    // A heading rules roads out, perhaps all that are in reach.
+    const worthRetrying = routes.length === 0 && request.headingDeg !== undefined;
+    return worthRetrying ? ask({ ...request, headingDeg: undefined }, signal) : routes;
+  }
+
+  return {
+    routes: (request, caller) =>
+      lookups.get(pathOf(request), caller.signal, (signal) => ask(request, signal)),
+  };
+}
