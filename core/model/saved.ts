@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { CATEGORIES, PLACE_KINDS } from './place';
-import { boundsSchema, latLonSchema, latSchema, lonSchema } from './point';
+import { placeResultSchema } from './place';
+import { latLonSchema } from './point';
 import { TRAVEL_MODES, waypointSchema } from './route';
 
 export const MAX_NAME_LENGTH = 60;
@@ -45,16 +45,17 @@ export const savedTripSchema = z.object({
 });
 export type SavedTrip = z.infer<typeof savedTripSchema>;
 
-export const recentSearchSchema = z.object({
-  id: z.string(),
-  query: z.string(),
-  placeRef: z.string().optional(),
-  lat: latSchema.optional(),
-  lon: lonSchema.optional(),
-  address: z.string().optional(),
-  kind: z.enum(PLACE_KINDS).optional(),
-  category: z.enum(CATEGORIES).optional(),
-  bounds: boundsSchema.optional(),
-  at: z.iso.datetime(),
-});
+/** A search that ended on a place holds that place, so that it reopens offline too. */
+export const recentSearchSchema = placeResultSchema
+  .omit({ name: true, distanceM: true })
+  .partial()
+  .extend({ id: z.string(), query: z.string(), at: z.iso.datetime() });
 export type RecentSearch = z.infer<typeof recentSearchSchema>;
+
+/** An offered name, cut to the limit without splitting a character. */
+export function fitName(name: string): string {
+  const line = name.trim().replace(/\s+/g, ' ');
+  if (line.length <= MAX_NAME_LENGTH) return line;
+  const start = line.slice(0, MAX_NAME_LENGTH - 1).replace(/[\uD800-\uDBFF]$/, '');
+  return `${start.trimEnd()}…`;
+}

@@ -1,0 +1,12 @@
+import { useServices } from '@/contexts/ServicesContext';
+import { UNITS } from '@/core/model/settings';
+import { useUnits } from '@/hooks/useUnits';
+
+import { Segments } from './Segments';
+
+export function UnitsSwitch() {
+  const { settings } = useServices().storage;
+  return (
+    <Segments options={UNITS} value={useUnits()} onChange={(units) => settings.update({ units })} />
+  );
+}
