@@ -16,7 +16,10 @@ jest.mock('expo-font', () => ({
   loadAsync: async () => undefined,
 }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('node:crypto').randomBytes }));
+jest.mock('expo-location', () => jest.requireActual('./deviceLocation').expoLocation);
+jest.mock('expo-sensors', () => jest.requireActual('./deviceLocation').expoSensors);
+jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => undefined) }));
 jest.mock('expo-intent-launcher', () => ({
   ActivityAction: { LOCATION_SOURCE_SETTINGS: 'android.settings.LOCATION_SOURCE_SETTINGS' },
   startActivityAsync: jest.fn(async () => ({ resultCode: 0 })),
@@ -37,6 +40,7 @@ for (const level of ['error', 'warn']) {
 
 beforeEach(async () => {
   complaints = [];
+  jest.requireActual('./deviceLocation').deviceLocation.reset();
   await jest.requireMock('@react-native-async-storage/async-storage').clear();
 });
 
