@@ -20,6 +20,11 @@ jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('node:crypt
 jest.mock('expo-location', () => jest.requireActual('./deviceLocation').expoLocation);
 jest.mock('expo-sensors', () => jest.requireActual('./deviceLocation').expoSensors);
 jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => undefined) }));
+jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn(async () => undefined) }));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => undefined),
+  deactivateKeepAwake: jest.fn(async () => undefined),
+}));
 jest.mock('expo-intent-launcher', () => ({
   ActivityAction: { LOCATION_SOURCE_SETTINGS: 'android.settings.LOCATION_SOURCE_SETTINGS' },
   startActivityAsync: jest.fn(async () => ({ resultCode: 0 })),
