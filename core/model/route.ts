@@ -48,6 +48,8 @@ const routeStepSchema = latLonSchema.extend({
   /** Where the step starts in the route's decoded polyline. */
   pointIndex: z.number().int(),
   lanes: z.array(laneSchema).optional(),
+  /** On entering a roundabout, the exit to take. Leaving it is usually the next step. */
+  exit: z.number().int().optional(),
   /** On arrival, the side that the destination is on. */
   side: z.enum(['left', 'right']).optional(),
 });

@@ -3,6 +3,7 @@ import { bearingDeg, type LatLon, movePoint } from '@/core/geo/point';
 import type { Route } from '@/core/model/route';
 
 import { lineOf, sliceLine, stepStartM } from './line';
+import { exitsRoundabout } from './steps';
 
 const ARM_M = 25;
 const BARB_M = 7;
@@ -14,14 +15,10 @@ const MAX_ROUNDABOUT_M = 120;
 export function turnArrow(route: Route, stepIndex: number): LatLon[] {
   const line = lineOf(route);
   const turnM = stepStartM(route, stepIndex);
-  const maneuver = route.steps[stepIndex]?.maneuver;
-  if (maneuver === 'arrive' || turnM >= line.lengthM) return [];
+  if (route.steps[stepIndex]?.maneuver === 'arrive' || turnM >= line.lengthM) return [];
 
   const nextM = stepStartM(route, stepIndex + 1);
-  const leadsToExit =
-    maneuver?.startsWith('roundabout') &&
-    route.steps[stepIndex + 1]?.maneuver === maneuver &&
-    nextM - turnM < MAX_ROUNDABOUT_M;
+  const leadsToExit = exitsRoundabout(route, stepIndex + 1) && nextM - turnM < MAX_ROUNDABOUT_M;
   return sliceLine(line, turnM - ARM_M, (leadsToExit ? nextM : turnM) + ARM_M);
 }
 

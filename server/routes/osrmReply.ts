@@ -48,7 +48,9 @@ function toRoute(route: OsrmRoute, precision: number): Route {
       const pointIndex = line.length - 1;
       rest.forEach(extendLine);
       const lanes = lanesOf(step);
-      const side = step.maneuver.type === 'arrive' ? sideOf(step.maneuver.modifier) : undefined;
+      const { type, modifier } = step.maneuver;
+      const side = type === 'arrive' ? sideOf(modifier) : undefined;
+      const exit = type === 'roundabout' || type === 'rotary' ? step.maneuver.exit : undefined;
       return {
         ...start,
         instruction: sentenceOf(step, previous, { legIndex, legCount: route.legs.length }),
@@ -58,6 +60,7 @@ function toRoute(route: OsrmRoute, precision: number): Route {
         street: streetOf(step),
         pointIndex,
         ...(lanes && { lanes }),
+        ...(exit && { exit }),
         ...(side && { side }),
       };
     }),

@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { ZoomButtons } from '@/components/map/ZoomButtons';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { useServices } from '@/contexts/ServicesContext';
+import { layout } from '@/style/theme';
+import { colors, size, space } from '@/style/tokens';
+
+/** Room for a column of five round buttons. With less, a pinch has to do for the zoom buttons. */
+const ROOM_FOR_ZOOM_PX = 5 * (size.control + space.m) + space.m;
+
+/** The buttons on the map between the banner and the trip bar. */
+export function FollowButtons() {
+  const { camera, guidance } = useServices();
+  const { muted, northUp } = useStore(guidance.preferences, ({ value }) => value);
+  const overview = useStore(guidance.status, ({ showing }) => showing === 'overview');
+  const following = useStore(camera.status, ({ mode }) => mode === 'trip');
+  const [roomy, setRoomy] = useState(true);
+
+  return (
+    <View
+      style={[layout.panel, styles.room]}
+      onLayout={(event) => setRoomy(event.nativeEvent.layout.height >= ROOM_FOR_ZOOM_PX)}
+    >
+      <View style={[styles.switches, roomy && styles.column]}>
+        <IconButton
+          icon="explore"
+          label="North up"
+          role="switch"
+          aria-checked={northUp}
+          tone={northUp ? 'filled' : 'floating'}
+          onPress={() => guidance.prefer({ northUp: !northUp })}
+        />
+        <IconButton
+          icon={muted ? 'volume-off' : 'volume-up'}
+          label="Mute"
+          role="switch"
+          aria-checked={muted}
+          color={muted ? colors.danger : undefined}
+          onPress={() => guidance.prefer({ muted: !muted })}
+        />
+        <IconButton
+          icon="route"
+          label="Overview"
+          role="switch"
+          aria-checked={overview}
+          tone={overview ? 'filled' : 'floating'}
+          onPress={() => (overview ? guidance.showTraveller() : guidance.showOverview())}
+        />
+      </View>
+      <View style={styles.bottom}>
+        {!following && (
+          <Button
+            pill
+            tone="floating"
+            color={colors.accent}
+            icon="my-location"
+            label="Re-centre"
+            onPress={() => guidance.showTraveller()}
+            style={styles.recentre}
+          />
+        )}
+        {roomy && <ZoomButtons />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  room: {
+    flex: 1,
+    justifyContent: 'space-between',
+    padding: space.m,
+    pointerEvents: 'box-none',
+  },
+  switches: {
+    flexDirection: 'row',
+    alignSelf: 'flex-end',
+    gap: space.s,
+    pointerEvents: 'box-none',
+  },
+  column: { flexDirection: 'column', gap: space.m },
+  bottom: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    // Clear of the map's credits.
+    paddingBottom: space.xl,
+    pointerEvents: 'box-none',
+  },
+  recentre: { marginRight: 'auto' },
+});

@@ -1,0 +1,26 @@
+/** Reading a route's steps. */
+import type { Route, RouteStep } from '@/core/model/route';
+
+/** Whether a step only leaves the roundabout whose exit the step before has already named. */
+export function exitsRoundabout({ steps }: Route, stepIndex: number): boolean {
+  const [entry, step] = [steps[stepIndex - 1], steps[stepIndex]];
+  return entry?.exit !== undefined && step?.maneuver === entry.maneuver && step.exit === undefined;
+}
+
+/** The step's sentence, with the destination called by its name. */
+export const stepSentence = (step: RouteStep, destinationLabel: string): string =>
+  step.maneuver === 'arrive'
+    ? `Arrive at ${destinationLabel}${step.side ? `, on the ${step.side}` : ''}`
+    : step.instruction;
+
+/** The maneuver after `turnIndex`, if it follows within `withinM`. */
+export function stepSoonAfter(
+  route: Route,
+  turnIndex: number,
+  withinM: number,
+): RouteStep | undefined {
+  const lastIndex = exitsRoundabout(route, turnIndex + 1) ? turnIndex + 1 : turnIndex;
+  const between = route.steps.slice(turnIndex, lastIndex + 1);
+  const gapM = between.reduce((sumM, { distanceM }) => sumM + distanceM, 0);
+  return gapM <= withinM ? route.steps[lastIndex + 1] : undefined;
+}

@@ -1,0 +1,14 @@
+import type { TripDraft } from '@/services/storage/types';
+
+import type { Trip } from './types';
+
+/** A trip as it would be saved, with a name to offer. */
+export const tripDraft = ({ origin, destination, mode, route }: Trip): TripDraft => ({
+  name: `${origin.label} to ${destination.label}`,
+  origin,
+  destination,
+  mode,
+  distanceM: route.distanceM,
+  durationS: route.durationS,
+  polyline: route.polyline,
+});

@@ -1,0 +1,152 @@
+/** Puts one trip on the map. A fix redraws only the traveller and how much of the line is grey. */
+import { boundsOf } from '@/core/geo/bounds';
+import { distanceM, pointOf } from '@/core/geo/point';
+import { type FollowView, followView } from '@/core/guidance/followView';
+import type { Arrived, GuidanceState, Travelling } from '@/core/guidance/state';
+import type { MapScene } from '@/core/map/scene';
+import { pointAt, sliceLine, stepStartM } from '@/core/route/line';
+import { turnArrow } from '@/core/route/turnArrow';
+import type { CameraController } from '@/services/camera/types';
+import type { Scene } from '@/services/scene';
+import { colors } from '@/style/tokens';
+
+import { TICK_MS } from './feeds';
+
+/** A smaller gap to the road needs no dashed line. */
+const CONNECTOR_FROM_M = 10;
+/** How far past a turn its street's name goes, clear of the arrow. */
+const LABEL_AFTER_M = 50;
+const STEP_ZOOM = 17.5;
+const ARRIVAL_ZOOM = 17.5;
+
+interface Options {
+  scene: Scene;
+  camera: CameraController;
+  northUp: () => boolean;
+  /** Trip seconds per real second. */
+  pace: () => number;
+}
+
+function routeParts({ trip, route, ground, status }: Travelling | Arrived): Partial<MapScene> {
+  const { line, origin } = ground;
+  const { destination } = trip;
+  const gaps = [
+    [origin, pointAt(line, 0)],
+    [pointAt(line, line.lengthM), destination],
+  ] as const;
+  const color = status === 'arrived' ? colors.success : colors.danger;
+  return {
+    routes: [{ id: 'trip', polyline: route.polyline, chosen: true }],
+    connectors: gaps.filter(([from, to]) => distanceM(from, to) > CONNECTOR_FROM_M),
+    pins: [
+      { ...pointOf(destination), id: 'destination', shape: 'pin', color, name: destination.label },
+    ],
+  };
+}
+
+function turnParts({ route, ground }: Travelling, turnIndex: number): Partial<MapScene> {
+  const arrow = turnArrow(route, turnIndex);
+  const street = route.steps[turnIndex]?.street;
+  if (arrow.length === 0) return { turnArrow: null, labels: [] };
+  const labelM = Math.min(
+    stepStartM(route, turnIndex) + LABEL_AFTER_M,
+    stepStartM(route, turnIndex + 1),
+  );
+  const label = { ...pointAt(ground.line, labelM), id: 'street', strong: true };
+  return { turnArrow: arrow, labels: street ? [{ ...label, text: street }] : [] };
+}
+
+export function createTripMap({ scene, camera, northUp, pace }: Options) {
+  let drawn: Partial<MapScene> = {};
+  let shown: Travelling | undefined;
+  let view: FollowView | undefined;
+  /** A step picked from the list keeps the arrow until the traveller is shown again. */
+  let pickedStep: number | undefined;
+
+  function draw(parts: Partial<MapScene>) {
+    drawn = { ...drawn, ...parts };
+    scene.draw(parts);
+  }
+
+  function aimCamera() {
+    if (!view) return;
+    const { point, zoom, bearingDeg, pitchDeg } = view;
+    const facing = northUp() ? { bearingDeg: 0, pitchDeg: 0 } : { bearingDeg, pitchDeg };
+    camera.trackTrip({ center: point, zoom, ...facing }, TICK_MS);
+  }
+
+  function showTravelling(state: Travelling) {
+    const before = shown;
+    shown = state;
+    const { route, progress, signal, tracking } = state;
+    const newRoute = route !== before?.route;
+    if (newRoute) draw(routeParts(state));
+    if (
+      newRoute ||
+      (pickedStep === undefined && progress.stepIndex !== before.progress.stepIndex)
+    ) {
+      draw(turnParts(state, progress.stepIndex + 1));
+    }
+    if (!before) camera.startTrip();
+
+    const moved = tracking.filter.believed !== before?.tracking.filter.believed;
+    if (before && !moved && progress === before.progress && signal === before.signal) return;
+    view = followView(state, view, (pace() * TICK_MS) / 1000);
+    const { point, bearingDeg } = view;
+    const traveller = { ...point, bearingDeg, glideMs: TICK_MS, estimated: signal !== 'good' };
+    draw({ travelledM: progress.alongM, traveller });
+    aimCamera();
+  }
+
+  function showArrival(state: Arrived, simulated: boolean) {
+    const { line } = state.ground;
+    const end = pointAt(line, line.lengthM);
+    shown = undefined;
+    draw({
+      ...routeParts(state),
+      travelledM: line.lengthM,
+      turnArrow: null,
+      labels: [],
+      // The device's own dot takes over, but in Preview that is somewhere else.
+      traveller:
+        simulated && view
+          ? { ...end, bearingDeg: view.bearingDeg, glideMs: TICK_MS, estimated: false }
+          : null,
+    });
+    camera.endTrip();
+    if (state.shortfall) camera.fit(boundsOf([end, state.trip.destination]));
+    else camera.show({ ...pointOf(state.trip.destination), zoom: ARRIVAL_ZOOM });
+  }
+
+  return {
+    show(state: GuidanceState, simulated: boolean) {
+      if (state.status === 'arrived') showArrival(state, simulated);
+      else if (state.status !== 'idle') showTravelling(state);
+    },
+    showTraveller() {
+      if (!shown) return;
+      if (pickedStep !== undefined) draw(turnParts(shown, shown.progress.stepIndex + 1));
+      pickedStep = undefined;
+      camera.startTrip();
+      aimCamera();
+    },
+    showOverview() {
+      if (!shown || !view) return;
+      const ahead = sliceLine(shown.ground.line, shown.progress.alongM, Infinity);
+      camera.fit(boundsOf([view.point, ...ahead, shown.trip.destination]));
+    },
+    showStep(stepIndex: number) {
+      const step = shown?.route.steps[stepIndex];
+      if (!shown || !step) return;
+      pickedStep = stepIndex;
+      draw(turnParts(shown, stepIndex));
+      camera.show({ ...pointOf(step), zoom: STEP_ZOOM });
+    },
+    close() {
+      scene.erase(drawn);
+      if (shown) camera.endTrip();
+    },
+  };
+}
+
+export type TripMap = ReturnType<typeof createTripMap>;
