@@ -1,4 +1,5 @@
 /** The street tiles that the importer writes and the built-in map draws. */
+import type { Category } from '@/core/model/place';
 
 /** Tile zooms, in the tile scheme's own numbering. The map enlarges the deepest ones. */
 export const STREET_TILE_ZOOMS = { min: 8, max: 15 } as const;
@@ -25,5 +26,7 @@ export interface StreetLayers {
     class: 'city' | 'town' | 'village' | 'district' | 'park' | 'water' | 'peak' | 'poi' | 'house';
     name: string;
     rank: number;
+    /** What kind of `poi` it is, where that is one of these. */
+    category?: Category | 'sight' | 'transit' | 'shop';
   };
 }

@@ -6,11 +6,12 @@ import { VectorTile } from '@mapbox/vector-tile';
 import { GeoJSONVT, type GeoJSONVTFeature, type GeoJSONVTTile } from '@maplibre/geojson-vt';
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import Database from 'libsql';
+import clamp from 'lodash/clamp';
 import { LRUCache } from 'lru-cache';
 import { PbfReader } from 'pbf';
 
-import { toRadians } from '@/core/geo/angles';
 import { lonSpanDeg, type Bounds } from '@/core/geo/bounds';
+import { mercatorX, mercatorY } from '@/core/map/mercator';
 import type { TileReader } from '@/server/sources';
 
 import { boxOf, linesOf, type Geometry } from './shapes/geometry';
@@ -43,6 +44,12 @@ const BUFFER = 64;
 /** Deeper tiles are cut one tile of this zoom at a time, which bounds an import's memory. */
 const BLOCK_ZOOM = 11;
 const FEATURES_PER_PACK = 500;
+const MAX_TILE_BYTES = 190_000;
+/** In zoom levels. */
+const THINNING_STEP = 0.5;
+const MAX_THINNING = 3;
+const POINT = 1;
+const POLYGON = 3;
 const MERGED_CACHE_BYTES = 16e6;
 const WORLD: Bounds = { west: -180, south: -90, east: 180, north: 90 };
 
@@ -52,11 +59,9 @@ const keyOf = (...[z, x, y]: Address) => (y * 2 ** z + x) * 32 + z;
 function tileRange({ west, south, east, north }: Bounds, z: number) {
   const size = 2 ** z;
   const margin = BUFFER / EXTENT;
-  const column = (lon: number, shift: number) => Math.floor((lon / 360 + 0.5) * size + shift);
-  const row = (lat: number, shift: number) => {
-    const share = 0.5 - Math.asinh(Math.tan(toRadians(lat))) / (2 * Math.PI);
-    return Math.max(0, Math.min(size - 1, Math.floor(share * size + shift)));
-  };
+  const column = (lon: number, shift: number) => Math.floor(mercatorX(lon) * size + shift);
+  const row = (lat: number, shift: number) =>
+    clamp(Math.floor(mercatorY(lat) * size + shift), 0, size - 1);
   return {
     left: column(west, -margin),
     right: column(east, margin),
@@ -91,14 +96,25 @@ class Block {
 
 const encode = (layers: Layers) => gzipSync(fromGeojsonVt(layers, { version: 2, extent: EXTENT }));
 
-function layersAt(zoom: number, { features }: GeoJSONVTTile): Layers {
+function layersAt({ features }: GeoJSONVTTile, zoom: number, areaZoom: number): Layers {
   const layers: Layers = {};
   for (const feature of features) {
-    const { layer, properties, minZoom = zoom, maxZoom = zoom } = feature.tags as TileFeature;
-    if (zoom < minZoom || zoom > maxZoom) continue;
+    const { layer, properties, minZoom = -Infinity, maxZoom = zoom } = feature.tags as TileFeature;
+    if ((feature.type === POLYGON ? areaZoom : zoom) < minZoom || zoom > maxZoom) continue;
     (layers[layer] ??= { features: [] }).features.push({ ...feature, tags: properties });
   }
   return layers;
+}
+
+/** Draws an overweight tile as if from further away, which sheds its smallest areas first. */
+function encodeLightly(tile: GeoJSONVTTile, zoom: number, isDeepest: boolean): Buffer | undefined {
+  for (let areaZoom = zoom; ; areaZoom -= THINNING_STEP) {
+    const layers = layersAt(tile, zoom, areaZoom);
+    if (Object.keys(layers).length === 0) return undefined;
+    const bytes = encode(layers);
+    if (bytes.length <= MAX_TILE_BYTES || isDeepest || areaZoom <= zoom - MAX_THINNING)
+      return bytes;
+  }
 }
 
 /** Writes a new tile file, leaving out tiles that are empty or wholly outside `bounds`. */
@@ -125,8 +141,8 @@ export function createTileWriter(
       const [z, x, y] = address;
       const tile = touches(bounds, address) && index.getTile(z, x, y);
       if (!tile) continue;
-      const layers = z >= zooms.min ? layersAt(z, tile) : {};
-      if (Object.keys(layers).length > 0) yield [keyOf(z, x, y), encode(layers)];
+      const bytes = z >= zooms.min && encodeLightly(tile, z, z === zooms.max);
+      if (bytes) yield [keyOf(z, x, y), bytes];
       for (let child = 0; child < 4 && z < lastZoom; child++) {
         waiting.push([z + 1, 2 * x + (child & 1), 2 * y + (child >> 1)]);
       }
@@ -175,7 +191,7 @@ function merge(tiles: Uint8Array[]): Buffer {
       for (let index = 0; index < layer.length; index++) {
         const feature = layer.feature(index);
         const lines = feature.loadGeometry().map((line) => line.map(({ x, y }) => [x, y]));
-        const geometry = feature.type === 1 ? lines.flat() : lines;
+        const geometry = feature.type === POINT ? lines.flat() : lines;
         features.push({
           type: feature.type,
           tags: feature.properties,

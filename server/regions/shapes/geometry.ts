@@ -57,9 +57,11 @@ export function forEachSegment(line: readonly Pair[], visit: (from: Pair, to: Pa
   }
 }
 
-/** The plain box around lines, which takes no account of the date line. */
-export function boxOf(lines: readonly Pair[][]): Bounds {
-  const box = { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };
+const NO_BOX: Bounds = { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };
+
+/** The plain box around lines and another box. It takes no account of the date line. */
+export function boxOf(lines: readonly Pair[][], around = NO_BOX): Bounds {
+  const box = { ...around };
   for (const line of lines) {
     for (const position of line) {
       box.west = Math.min(box.west, position[0]);
@@ -86,3 +88,23 @@ export function signedAreaM2(line: readonly Pair[]): number {
 
 /** Holes are not taken off. */
 export const outerAreaM2 = ([outer]: Rings): number => (outer ? Math.abs(signedAreaM2(outer)) : 0);
+
+export function padded({ west, south, east, north }: Bounds, marginM: number): Bounds {
+  const lonMargin = marginM / metresPerDegreeEast((south + north) / 2);
+  const latMargin = marginM / METRES_PER_DEGREE;
+  return {
+    west: west - lonMargin,
+    south: south - latMargin,
+    east: east + lonMargin,
+    north: north + latMargin,
+  };
+}
+
+/** Clockwise from the north-west corner, and closed. */
+export const ringOf = ({ west, south, east, north }: Bounds): Pair[] => [
+  [west, north],
+  [east, north],
+  [east, south],
+  [west, south],
+  [west, north],
+];
