@@ -9,6 +9,7 @@ import type { SavedTrip } from '@/core/model/saved';
 import { healthQuery } from '@/services/api/healthQuery';
 import type { PlacesApi } from '@/services/api/PlacesApi';
 import type { CameraController } from '@/services/camera/types';
+import type { Guidance } from '@/services/guidance/types';
 import type { LocationSource } from '@/services/location/types';
 import type { Store } from '@/services/store';
 
@@ -43,7 +44,6 @@ export interface Planner {
   openTrip(trip: SavedTrip): void;
   /** Brings "My location" up to date. */
   refresh(): void;
-  clear(): void;
 }
 
 interface Dependencies {
@@ -51,9 +51,11 @@ interface Dependencies {
   queries: QueryClient;
   location: LocationSource;
   camera: CameraController;
+  guidance: Guidance;
 }
 
-export function createPlanner({ api, queries, location, camera }: Dependencies): Planner {
+export function createPlanner(dependencies: Dependencies): Planner {
+  const { api, queries, location, camera, guidance } = dependencies;
   const store = createStore<Plan>(() => ({ ...EMPTY_PLAN, mode: 'drive' }));
   /** An origin that the user picked is never replaced, not even by a better one. */
   let originPicked = false;
@@ -106,6 +108,12 @@ export function createPlanner({ api, queries, location, camera }: Dependencies):
     if (allowed && !store.getState().origin) change({ origin: MY_LOCATION });
   });
 
+  guidance.status.subscribe(({ state, preview }, before) => {
+    if (state !== 'arrived' || before.state === 'arrived' || preview) return;
+    originPicked = false;
+    change(EMPTY_PLAN);
+  });
+
   return {
     store,
     setEnd,
@@ -135,9 +143,5 @@ export function createPlanner({ api, queries, location, camera }: Dependencies):
       });
     },
     refresh: () => void locateEnds(),
-    clear() {
-      originPicked = false;
-      change(EMPTY_PLAN);
-    },
   };
 }

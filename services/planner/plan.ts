@@ -24,6 +24,11 @@ export interface Plan extends Record<EndName, RouteEnd | null> {
   savedTrip: SavedTrip | null;
 }
 
+export type CompletePlan = Plan & Record<EndName, RouteEnd & { point: LatLon }>;
+
+export const isComplete = (plan: Plan): plan is CompletePlan =>
+  !!plan.origin?.point && !!plan.destination?.point;
+
 export const MY_LOCATION: RouteEnd = { label: 'My location', source: 'device', point: null };
 
 export const placeEnd = (place: Waypoint): RouteEnd => ({

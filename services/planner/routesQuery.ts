@@ -10,4 +10,6 @@ export const routesQuery = (api: PlacesApi, request: RouteRequest | null) =>
     queryFn: request
       ? async ({ signal }) => (await api.routes(request, signal)).slice(0, MAX_ROUTES)
       : skipToken,
+    // A route that is on show must not be swapped for another behind the user's back.
+    staleTime: Infinity,
   });

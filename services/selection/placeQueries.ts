@@ -1,16 +1,16 @@
-import { queryOptions } from '@tanstack/react-query';
+import { queryOptions, skipToken } from '@tanstack/react-query';
 
-import type { SearchRequest } from '@/core/api/requests';
+import type { NearbyRequest, SearchRequest } from '@/core/api/requests';
 import { type LatLon, pointOf } from '@/core/geo/point';
 import { MAX_NEARBY_RESULTS } from '@/core/model/place';
 import type { PlacesApi, SearchAnswer } from '@/services/api/PlacesApi';
 
-import type { NearbySearch } from './createSelection';
-
 const NEARBY_RADIUS_M = 1500;
 const WIDE_RADIUS_M = 5000;
 
-export interface TextSearch extends SearchRequest {
+export type NearbySearch = Omit<NearbyRequest, 'radiusM'>;
+
+interface TextSearch extends SearchRequest {
   /** False while the user is typing, when only suggestions may be asked for. */
   submitted: boolean;
 }
@@ -28,17 +28,19 @@ export const textSearchQuery = (api: PlacesApi, search: TextSearch) =>
     },
   });
 
-export const nearbyQuery = (api: PlacesApi, { category, center }: NearbySearch) =>
+async function findNearby(api: PlacesApi, search: NearbySearch, signal: AbortSignal) {
+  const within = async (radiusM: number) => {
+    const places = await api.nearby({ ...search, radiusM }, signal);
+    return { radiusM, places: places.slice(0, MAX_NEARBY_RESULTS) };
+  };
+  const close = await within(NEARBY_RADIUS_M);
+  return close.places.length > 0 ? close : within(WIDE_RADIUS_M);
+}
+
+export const nearbyQuery = (api: PlacesApi, search: NearbySearch | null) =>
   queryOptions({
-    queryKey: ['nearby', category, center],
-    async queryFn({ signal }) {
-      const within = async (radiusM: number) => {
-        const places = await api.nearby({ category, center, radiusM }, signal);
-        return { radiusM, places: places.slice(0, MAX_NEARBY_RESULTS) };
-      };
-      const close = await within(NEARBY_RADIUS_M);
-      return close.places.length > 0 ? close : within(WIDE_RADIUS_M);
-    },
+    queryKey: ['nearby', search],
+    queryFn: search ? ({ signal }) => findNearby(api, search, signal) : skipToken,
   });
 
 export const addressQuery = (api: PlacesApi, place: LatLon) =>

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { layout } from '@/style/theme';
+import { colors, size, space } from '@/style/tokens';
+
+interface Props {
+  title: ReactNode;
+  subtitle?: string;
+  onClose: () => void;
+}
+
+export function DrawerHeader({ title, subtitle, onClose }: Props) {
+  return (
+    <View style={styles.header}>
+      <View aria-live="polite" style={layout.fill}>
+        <Text role="heading" variant="title" numberOfLines={2}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="small" color={colors.textSecondary} numberOfLines={3}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <IconButton tone="field" icon="close" label="Close" onPress={onClose} style={styles.close} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.m },
+  close: { width: size.target, height: size.target, alignSelf: 'flex-start' },
+});

@@ -1,0 +1,19 @@
+import { Text } from '@/components/ui/Text';
+import type { Route } from '@/core/model/route';
+import type { RouteEnd } from '@/services/planner/plan';
+import { colors } from '@/style/tokens';
+
+/** What the user must know before trusting a route. */
+export function RouteCaveats({ origin, route }: { origin: RouteEnd; route: Route }) {
+  const caveats = [
+    origin.source === 'standIn' &&
+      `You're outside the covered area, so this starts from ${origin.label}.`,
+    route.sample && 'Sample data: not for real driving.',
+  ].filter(Boolean);
+  if (caveats.length === 0) return null;
+  return (
+    <Text variant="caption" color={colors.warningText}>
+      {caveats.join(' ')}
+    </Text>
+  );
+}

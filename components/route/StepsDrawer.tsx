@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DrawerHeader } from '@/components/place/DrawerHeader';
+import { Drawer } from '@/components/ui/Drawer';
+import type { Route } from '@/core/model/route';
+import { useStepOnMap } from '@/hooks/useStepOnMap';
+import type { CompletePlan } from '@/services/planner/plan';
+import { space } from '@/style/tokens';
+
+import { MODE_LOOKS } from './modeLooks';
+import { RouteFigures } from './RouteFigures';
+import { StepList } from './StepList';
+import { TripActions } from './TripActions';
+
+const HEIGHT_SHARE = 0.66;
+
+interface Props {
+  plan: CompletePlan;
+  route: Route;
+  onClose: () => void;
+}
+
+export function StepsDrawer({ plan, route, onClose }: Props) {
+  const [selectedIndex, select] = useState<number | null>(null);
+  const { label } = plan.destination;
+  useStepOnMap(route, selectedIndex);
+  return (
+    <Drawer label="Steps" heightShare={HEIGHT_SHARE} onClose={onClose}>
+      <View style={styles.header}>
+        <DrawerHeader
+          title={<RouteFigures route={route} variant="title" />}
+          subtitle={`${MODE_LOOKS[plan.mode].label} to ${label} · ${route.steps.length} steps`}
+          onClose={onClose}
+        />
+      </View>
+      <StepList
+        route={route}
+        destinationLabel={label}
+        selectedIndex={selectedIndex}
+        onSelect={select}
+      />
+      <View style={styles.footer}>
+        <TripActions plan={plan} route={route} />
+      </View>
+    </Drawer>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: space.l, paddingBottom: space.s },
+  footer: { paddingHorizontal: space.l, paddingTop: space.s, paddingBottom: space.m },
+});

@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Spinner } from '@/components/ui/Spinner';
+import { Text } from '@/components/ui/Text';
+import { colors, space } from '@/style/tokens';
+
+interface Props {
+  title: string;
+  detail?: string;
+  /** Its spinner sits in the heading, so that the rows below stay where they are. */
+  loading?: boolean;
+}
+
+export function ListHeading({ title, detail, loading }: Props) {
+  return (
+    <View style={styles.heading}>
+      <View style={styles.title}>
+        <Text role="heading" variant="smallMedium">
+          {title}
+        </Text>
+        {loading && <Spinner />}
+      </View>
+      {!!detail && (
+        <Text aria-live="polite" variant="small" color={colors.textSecondary}>
+          {detail}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.s,
+    paddingHorizontal: space.l,
+    paddingVertical: space.s,
+    backgroundColor: colors.row,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+  },
+  title: { flexDirection: 'row', alignItems: 'center', gap: space.s, minHeight: 22 },
+});

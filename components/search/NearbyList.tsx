@@ -1,0 +1,71 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Offline } from '@/components/ui/Offline';
+import { useServices } from '@/contexts/ServicesContext';
+import { coversNearby } from '@/core/api/coverage';
+import type { RegionInfo } from '@/core/api/replies';
+import { formatDistance } from '@/core/format/measures';
+import { useHealth } from '@/hooks/useHealth';
+import { useUnits } from '@/hooks/useUnits';
+import { nearbyQuery, type NearbySearch } from '@/services/selection/placeQueries';
+
+import { HOW_TO_COVER, NO_PLACES } from './emptyTexts';
+import { ListHeading } from './ListHeading';
+import { type PlaceActions, PlaceRow } from './PlaceRow';
+
+interface Props extends PlaceActions {
+  search: NearbySearch;
+  /** Says what the search is centred on. */
+  title: string;
+  /** Offered when the backend has nothing around the centre. */
+  onRegion: (region: RegionInfo) => void;
+  /** Shown above the rows, when there are any. */
+  children?: ReactNode;
+}
+
+export function NearbyList({ search, title, onRegion, children, ...actions }: Props) {
+  const { api } = useServices();
+  const health = useHealth();
+  const units = useUnits();
+  const { data, isError, isFetching, refetch } = useQuery(nearbyQuery(api, search));
+  const places = data?.places ?? [];
+  const uncovered = health && !coversNearby(health, search.center);
+
+  return (
+    <>
+      <ListHeading
+        title={title}
+        loading={isFetching}
+        detail={
+          data && places.length > 0
+            ? `${places.length} within ${formatDistance(data.radiusM, units)}`
+            : undefined
+        }
+      />
+      {places.length > 0 && children}
+      {places.map((place) => (
+        <PlaceRow key={place.placeRef} place={place} from={search.center} {...actions} />
+      ))}
+      {data && places.length === 0 && (
+        <EmptyState
+          text={NO_PLACES}
+          hint={uncovered ? `This area isn't covered. ${HOW_TO_COVER}` : undefined}
+        >
+          {uncovered &&
+            health.regions.map((region) => (
+              <Button
+                key={region.id}
+                tone="tinted"
+                label={`Look in ${region.name}`}
+                onPress={() => onRegion(region)}
+              />
+            ))}
+        </EmptyState>
+      )}
+      {isError && !isFetching && !data && <Offline onRetry={() => void refetch()} />}
+    </>
+  );
+}

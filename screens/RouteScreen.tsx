@@ -1,0 +1,102 @@
+/** Planning, laid over the map: the two ends, the choices between them, and their steps. */
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { EndPicker } from '@/components/route/EndPicker';
+import { EndSearch } from '@/components/route/EndSearch';
+import { PlanOnMap } from '@/components/route/PlanOnMap';
+import { PlanStatus } from '@/components/route/PlanStatus';
+import { RouteCaveats } from '@/components/route/RouteCaveats';
+import { RouteChoices } from '@/components/route/RouteChoices';
+import { RouteHeader } from '@/components/route/RouteHeader';
+import { StepsDrawer } from '@/components/route/StepsDrawer';
+import { TripActions } from '@/components/route/TripActions';
+import { Drawer } from '@/components/ui/Drawer';
+import { useServices } from '@/contexts/ServicesContext';
+import type { LatLon } from '@/core/geo/point';
+import { useMapTap } from '@/hooks/useMapScene';
+import { usePlannedRoutes } from '@/hooks/usePlannedRoutes';
+import { type EndName, isComplete, type RouteEnd } from '@/services/planner/plan';
+import { layout } from '@/style/theme';
+
+const DRAWER_SHARE = 0.55;
+
+type Panel =
+  | { type: 'choices' | 'steps' }
+  | { type: 'search'; name: EndName }
+  | { type: 'map'; name: EndName; point: LatLon };
+
+export function RouteScreen() {
+  const { planner, camera } = useServices();
+  const plan = useStore(planner.store);
+  const planned = usePlannedRoutes(plan);
+  const [panel, setPanel] = useState<Panel>({ type: 'choices' });
+  useEffect(() => planner.refresh(), [planner]);
+
+  const back = () => setPanel({ type: 'choices' });
+  const search = (name: EndName) => setPanel({ type: 'search', name });
+  const pickOnMap = (name: EndName, point = plan[name]?.point ?? camera.view.getState().center) =>
+    setPanel({ type: 'map', name, point });
+  const choose = (name: EndName) => (end: RouteEnd) => {
+    planner.setEnd(name, end);
+    back();
+  };
+  useMapTap((tap) => {
+    if (tap.type !== 'longPress' || panel.type !== 'choices') return;
+    pickOnMap(plan.destination && !plan.origin ? 'origin' : 'destination', tap.point);
+  });
+
+  if (panel.type === 'search') {
+    const { name } = panel;
+    return (
+      <EndSearch
+        name={name}
+        onChoose={choose(name)}
+        onUseMap={() => pickOnMap(name)}
+        onCancel={back}
+      />
+    );
+  }
+  if (panel.type === 'map') {
+    const { name, point } = panel;
+    return (
+      <EndPicker
+        plan={plan}
+        name={name}
+        firstPoint={point}
+        onChoose={choose(name)}
+        onCancel={back}
+      />
+    );
+  }
+
+  const ready = planned.status === 'found' && isComplete(plan) && { plan, route: planned.chosen };
+  const showingSteps = panel.type === 'steps' && ready;
+  return (
+    <View style={layout.overlay}>
+      <PlanOnMap plan={plan} planned={planned} showingSteps={!!showingSteps} />
+      {showingSteps ? (
+        <StepsDrawer {...showingSteps} onClose={back} />
+      ) : (
+        <>
+          <RouteHeader plan={plan} onEdit={search} />
+          <Drawer label="Route" maxShare={DRAWER_SHARE}>
+            {planned.status === 'found' ? (
+              <RouteChoices
+                routes={planned.routes}
+                chosen={planned.chosen}
+                onChoose={(route) => planner.choose(route)}
+                onSteps={() => setPanel({ type: 'steps' })}
+              />
+            ) : (
+              <PlanStatus plan={plan} planned={planned} onSearch={search} onUseMap={pickOnMap} />
+            )}
+            {ready && <RouteCaveats origin={ready.plan.origin} route={ready.route} />}
+            {ready && <TripActions {...ready} />}
+          </Drawer>
+        </>
+      )}
+    </View>
+  );
+}
