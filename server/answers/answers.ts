@@ -23,9 +23,6 @@ export interface Answer<Value> {
 const covers = ({ info }: Region, points: LatLon[]) =>
   points.every((point) => contains(info.bounds, point));
 
-/** Regions name their places by OpenStreetMap object; the world index doesn't. */
-const OSM_REF = /^(node|way|relation)\//;
-
 export class Answers {
   readonly health: Health;
   readonly #local: LocalData;
@@ -54,7 +51,7 @@ export class Answers {
 
   /** Always local: Nominatim can't match half a word, and its public server forbids trying. */
   suggest(request: SearchRequest): PlaceResult[] {
-    return this.#local.places.search(request);
+    return this.#local.places.search({ ...request, typing: true });
   }
 
   async search(request: SearchRequest, caller: Caller): Promise<Answer<PlaceResult[]>> {
@@ -62,14 +59,10 @@ export class Answers {
     const { geocoder } = this.#online;
     if (!geocoder) return { value: places.search(request) };
 
-    const merged = geocoder.search(request, caller).then((online) =>
-      mergePlaces({
-        text: request.text,
-        local: places.search(request, (id) => this.#ownRegions.some(({ info }) => info.id === id)),
-        online,
-        isOwn: ({ placeRef }) => OSM_REF.test(placeRef),
-      }),
-    );
+    const isOwn = (id: string) => this.#ownRegions.some(({ info }) => info.id === id);
+    const merged = geocoder
+      .search(request, caller)
+      .then((online) => mergePlaces(request.text, places.search(request, isOwn), online));
     return this.#orLocal(merged, () => places.search(request));
   }
 

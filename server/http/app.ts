@@ -10,7 +10,7 @@ import type { Settings } from '@/server/settings/settings';
 import type { LocalData, OnlineServices, Warn } from '@/server/sources';
 
 import { serveEndpoints } from './endpoints';
-import { sendError } from './errors';
+import { sendClientError, sendError } from './errors';
 import { serveTiles } from './tiles';
 import { serveWebBuild } from './webBuild';
 
@@ -45,10 +45,9 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
   const app = Fastify({
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     requestTimeout: REQUEST_TIMEOUT_MS,
-    // A HEAD request would fetch, and pay for, an answer that nobody reads.
-    exposeHeadRoutes: false,
     // Requests on open connections are still answered while the server closes.
     return503OnClosing: false,
+    clientErrorHandler: sendClientError,
     frameworkErrors: (error, _request, reply) => sendError(error, reply, warn),
   });
   app.setSerializerCompiler(serializerCompiler);

@@ -82,7 +82,8 @@ export function serveEndpoints(app: FastifyInstance, answers: Answers): void {
     return answers.streetView().pano(wanted, signal);
   });
 
-  app.get('/pano/image', async ({ query, signal }, reply) => {
+  // A HEAD request would pay for an image that nobody sees.
+  app.get('/pano/image', { exposeHeadRoute: false }, async ({ query, signal }, reply) => {
     const { id, face } = readQuery(panoImageQuery, query);
     const { contentType, body } = await answers.streetView().image(id, face, signal);
     return reply.type(contentType).send(body);

@@ -12,6 +12,7 @@ import { buildApp } from './app';
 
 /** Requests under way get this long to finish when the backend stops. */
 const GRACE_MS = 3000;
+const SWEEP_MS = 50;
 
 interface ServeOptions {
   settings: Settings;
@@ -67,8 +68,11 @@ export async function serve({ settings, webDir, openData, warn }: ServeOptions):
     url: `http://${isIPv6(host) ? `[${host}]` : host}:${(app.server.address() as AddressInfo).port}`,
     stop: async () => {
       const cutOff = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
+      // Closing alone would wait on kept-alive connections that were busy when it began.
+      const sweep = setInterval(() => app.server.closeIdleConnections(), SWEEP_MS);
       await app.close();
       clearTimeout(cutOff);
+      clearInterval(sweep);
       local.close();
     },
   };

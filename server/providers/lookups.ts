@@ -2,6 +2,8 @@
  * Runs a provider's lookups. Identical ones share one run, a run that nobody waits for is dropped,
  * every run has a deadline, and answers (never failures) may be kept in a bounded cache.
  */
+import { setMaxListeners } from 'node:events';
+
 import { LRUCache } from 'lru-cache';
 
 import { Failure } from '@/server/failure';
@@ -67,6 +69,8 @@ export class Lookups<Answer extends object> {
 
   #start(key: string, load: (signal: AbortSignal) => Promise<Answer>): Run<Answer> {
     const controller = new AbortController();
+    // A run may send many requests at once, and each listens to this signal.
+    setMaxListeners(Infinity, controller.signal);
     const deadline = setTimeout(() => {
       controller.abort(new Failure('provider_timeout', `${this.#name} did not answer in time.`));
     }, this.#deadlineMs);

@@ -74,11 +74,12 @@ export class Upstream {
 
   /** Reads a JSON reply. Any other status or shape is the provider's failure. */
   readJson<Value>(reply: UpstreamReply, read: (json: unknown) => Value, statuses = [200]): Value {
-    if (!statuses.includes(reply.status)) throw this.failure(`answered HTTP ${reply.status}`);
+    const refusal = () => this.failure(`answered HTTP ${reply.status}`);
+    if (!statuses.includes(reply.status)) throw refusal();
     try {
       return read(JSON.parse(reply.body.toString()));
-    } catch (error) {
-      throw error instanceof Failure ? error : this.failure('sent a reply that could not be read');
+    } catch {
+      throw reply.status === 200 ? this.failure('sent a reply that could not be read') : refusal();
     }
   }
 

@@ -19,8 +19,9 @@ export const optional = <Value>(schema: z.ZodType<Value, string>) =>
 export const listOf = <Item>(item: z.ZodType<Item, string>) =>
   z
     .string()
-    .transform((text) => [...new Set(text.split(',').map(unquote).filter(Boolean))])
-    .pipe(z.array(item));
+    .transform((text) => text.split(',').map(unquote).filter(Boolean))
+    .pipe(z.array(item))
+    .transform((items) => [...new Set(items)]);
 
 export const wholeNumber = (problem: string, max = Number.MAX_SAFE_INTEGER) =>
   z.string().regex(/^\d+$/, problem).transform(Number).pipe(z.number(problem).max(max, problem));

@@ -10,7 +10,7 @@ const DAY_MS = 86_400_000;
 const usageSchema = z.object({ day: z.string(), images: z.number().int().nonnegative() });
 type Usage = z.infer<typeof usageSchema>;
 
-const today = () => new Date().toISOString().slice(0, 10);
+const today = () => new Date(Date.now()).toISOString().slice(0, 10);
 
 function readUsage(file: string): Usage {
   try {

@@ -77,7 +77,7 @@ export function createStreetView(
       const location = `${lat.toFixed(7)},${lon.toFixed(7)}`;
       return askMetadata({ location, radius: String(radiusM), source: 'outdoor' }, signal);
     };
-    const shotWithId = (pano?: string) => (pano ? askMetadata({ pano }, signal) : undefined);
+    const shotWithId = async (pano?: string) => (pano ? askMetadata({ pano }, signal) : undefined);
 
     const [shot, cameFrom] = await Promise.all(
       'id' in request
