@@ -9,3 +9,5 @@ export interface OsmFeature {
   tags: Tags;
   geometry: Point | LineString | MultiLineString | Polygon | MultiPolygon;
 }
+
+export const refOf = ({ type, id }: Pick<OsmFeature, 'type' | 'id'>): string => `${type}/${id}`;

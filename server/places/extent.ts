@@ -1,0 +1,47 @@
+/** Boxes around places. */
+import round from 'lodash/round';
+
+import { toRadians, wrap180 } from '@/core/geo/angles';
+import { type Bounds, centerOf, lonSpanDeg } from '@/core/geo/bounds';
+import { type LatLon, METRES_PER_DEGREE } from '@/core/geo/point';
+
+/** About 10 cm. */
+const DECIMALS = 6;
+
+export const roundedPoint = ({ lat, lon }: LatLon): LatLon => ({
+  lat: round(lat, DECIMALS),
+  lon: round(lon, DECIMALS),
+});
+
+export const roundedBounds = ({ west, south, east, north }: Bounds): Bounds => ({
+  west: round(west, DECIMALS),
+  south: round(south, DECIMALS),
+  east: round(east, DECIMALS),
+  north: round(north, DECIMALS),
+});
+
+export const cornersOf = ({ west, south, east, north }: Bounds): LatLon[] => [
+  { lat: south, lon: west },
+  { lat: north, lon: east },
+];
+
+/** The box that holds a circle. It spans every longitude where the circle nears a pole. */
+export function boundsAround({ lat, lon }: LatLon, radiusM: number): Bounds {
+  const latReach = radiusM / METRES_PER_DEGREE;
+  const lonReach = latReach / Math.cos(toRadians(lat));
+  return {
+    west: lonReach < 180 ? wrap180(lon - lonReach) : -180,
+    south: Math.max(-90, lat - latReach),
+    east: lonReach < 180 ? wrap180(lon + lonReach) : 180,
+    north: Math.min(90, lat + latReach),
+  };
+}
+
+/** Roughly how far apart two boxes are; 0 if they touch. */
+export function gapM(a: Bounds, b: Bounds): number {
+  const [centerA, centerB] = [centerOf(a), centerOf(b)];
+  const latGap = Math.max(0, a.south - b.north, b.south - a.north);
+  const lonGap = Math.abs(wrap180(centerA.lon - centerB.lon)) - (lonSpanDeg(a) + lonSpanDeg(b)) / 2;
+  const lonScale = Math.cos(toRadians(centerB.lat));
+  return Math.hypot(latGap, Math.max(0, lonGap) * lonScale) * METRES_PER_DEGREE;
+}

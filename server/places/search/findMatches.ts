@@ -1,0 +1,110 @@
+/** Looks one reading of a query up in one index, and scores what comes back. */
+import { distanceM, type LatLon } from '@/core/geo/point';
+import type { PlaceResult } from '@/core/model/place';
+import {
+  ADDRESSES_ONLY,
+  CELL_SIZES_DEG,
+  cellTokensAround,
+  lengthToken,
+  type NameRow,
+} from '@/server/places/store/format';
+import type { TextReader } from '@/server/places/store/textReader';
+
+import { COST, type Costs, nearness } from './costs';
+import { matchName } from './matchName';
+import type { Reading } from './readings';
+import { anyTerm, anyToken, type Term } from './terms';
+
+export interface HouseMatch {
+  place: PlaceResult;
+  /** False for 12a when 12 was asked for. */
+  isExact: boolean;
+}
+
+export interface Source extends TextReader {
+  /** The house with this number on a stretch of street. Only regions have houses. */
+  house?(streetPlaceId: number, numberWords: readonly string[]): HouseMatch | undefined;
+}
+
+export interface Match {
+  source: Source;
+  placeId: number;
+  streetId: number;
+  foldedName: string;
+  score: number;
+  isExact: boolean;
+  house?: PlaceResult;
+}
+
+export interface Ranking {
+  costs: Costs;
+  near?: LatLon;
+}
+
+/** Names read at a time. A place can fill several rows, one for each of its names. */
+const ROW_LIMIT = 24;
+const MAX_STREETS_PER_HOUSE = 16;
+
+/** The best-known matches and, if they may have crowded others out, the whole and the near ones. */
+function readNames(source: Source, query: readonly Term[][], near?: LatLon): NameRow[] {
+  const clauses = query.map(anyTerm);
+  const nameTerms = query.map((terms) => terms.filter(({ field }) => field === 'name'));
+  if (query.every((terms) => terms.some(({ field }) => field === 'context'))) {
+    if (nameTerms.flat().length === 0) return [];
+    clauses.push(anyTerm(nameTerms.flat()));
+  }
+  const expression = [...new Set(clauses)].join(' AND ');
+  const rows = source.names(expression, ROW_LIMIT);
+  if (rows.length < ROW_LIMIT) return rows;
+
+  const wholeWords = nameTerms.map((terms) => terms.filter(({ isPrefix }) => !isPrefix));
+  if (wholeWords.every((terms) => terms.length > 0)) {
+    const whole = [...wholeWords.map(anyTerm), anyToken([lengthToken(query.length)])];
+    rows.push(...source.names(whole.join(' AND '), ROW_LIMIT));
+  }
+  if (!near) return rows;
+  for (const sizeDeg of CELL_SIZES_DEG[source.scale]) {
+    const cells = anyToken(cellTokensAround(near, sizeDeg));
+    const nearRows = source.names(`${expression} AND ${cells}`, ROW_LIMIT);
+    rows.push(...nearRows);
+    if (nearRows.length < ROW_LIMIT) break;
+  }
+  return rows;
+}
+
+const nearnessOf = (point: LatLon, near?: LatLon) => (near ? nearness(distanceM(near, point)) : 0);
+
+/** `query` holds the terms for each of the reading's words. */
+export function findMatches(
+  source: Source,
+  { cost, house: numberWords }: Reading,
+  query: readonly Term[][],
+  { costs, near }: Ranking,
+): Match[] {
+  const matches: Match[] = [];
+  for (const row of readNames(source, query, near)) {
+    const [placeId, weight, lat, lon, foldedName, isMainName, streetId] = row;
+    if (numberWords ? streetId === 0 : streetId === ADDRESSES_ONLY) continue;
+    const fit = matchName(foldedName, isMainName === 1, query, costs);
+    if (!fit) continue;
+    const score = weight + nearnessOf({ lat, lon }, near) - fit.cost - cost;
+    matches.push({ source, placeId, streetId, foldedName, score, isExact: fit.isExact && !cost });
+  }
+  if (!numberWords) return matches;
+
+  return matches
+    .sort((a, b) => b.score - a.score)
+    .filter(
+      (match, index) => matches.findIndex(({ placeId }) => placeId === match.placeId) === index,
+    )
+    .slice(0, MAX_STREETS_PER_HOUSE)
+    .flatMap((street) => {
+      const house = source.house?.(street.placeId, numberWords);
+      if (house) {
+        const score = street.score - (house.isExact ? 0 : COST.similarHouse);
+        return { ...street, score, isExact: street.isExact && house.isExact, house: house.place };
+      }
+      if (street.streetId === ADDRESSES_ONLY) return [];
+      return { ...street, score: street.score - COST.missingHouse, isExact: false };
+    });
+}

@@ -1,0 +1,79 @@
+/** The ways to read a query's words: as they stand, with a house number, or slightly reworded. */
+import type { Vocabulary } from '@/server/places/store/vocabulary';
+
+import { LINKING_WORDS } from './commonWords';
+import { COST } from './costs';
+
+export interface Reading {
+  words: readonly string[];
+  /** The last of `words` ends the query, and so may be unfinished. */
+  openEnded: boolean;
+  cost: number;
+  /** The words taken out as a house number. */
+  house?: readonly string[];
+}
+
+/** Bounds the work for a query that is all numbers or fragments. */
+const MAX_VARIANTS = 4;
+const MIN_PART_LETTERS = 2;
+
+const isNumber = (word = '') => /^\d/.test(word);
+const isPostcode = (word: string) => /^\d{4,6}$/.test(word);
+const isHouseSuffix = (word = '') => /^(.|bis|ter|\d{1,3})$/.test(word);
+
+/** Each number in turn as the house's: "18 de Julio 1234" has one in the street's name too. */
+export function houseReadings({ words, openEnded, cost }: Reading): Reading[] {
+  return words
+    .flatMap((word, start) => {
+      if (!isNumber(word)) return [];
+      const ends = isHouseSuffix(words[start + 1]) ? [start + 1, start + 2] : [start + 1];
+      return ends.map((end) => ({
+        words: [...words.slice(0, start), ...words.slice(end)],
+        openEnded: openEnded && end < words.length,
+        cost,
+        house: words.slice(start, end),
+      }));
+    })
+    .filter((reading) => reading.words.length > 0)
+    .slice(0, MAX_VARIANTS);
+}
+
+/** With two words joined, one word split, or the linking words or a postcode left out. */
+export function rewordings({ words, openEnded }: Reading, vocabulary: Vocabulary): Reading[] {
+  const respaced: { words: string[]; weight: number }[] = [];
+  const offer = (start: number, count: number, parts: string[]) => {
+    const weight = Math.min(...parts.map((part) => vocabulary.weightOf(part)));
+    if (!weight) return;
+    respaced.push({
+      words: [...words.slice(0, start), ...parts, ...words.slice(start + count)],
+      weight,
+    });
+  };
+  words.forEach((word, index) => {
+    const next = words[index + 1];
+    if (next) offer(index, 2, [word + next]);
+    // "Landstr. 5": German joins the abbreviation to the name.
+    if (word.endsWith('str')) offer(index, 1, [`${word}asse`]);
+    if (isNumber(word)) return;
+    for (let cut = MIN_PART_LETTERS; cut <= word.length - MIN_PART_LETTERS; cut++) {
+      offer(index, 1, [word.slice(0, cut), word.slice(cut)]);
+    }
+  });
+
+  const shortened = [
+    words.filter((word) => !LINKING_WORDS.has(word)),
+    words.filter((word, index) => index === 0 || !isPostcode(word)),
+    words.filter(
+      (word, index) => index < 2 || !isPostcode(word) || !words.slice(0, index).some(isNumber),
+    ),
+  ].filter((kept) => kept.length > 0 && kept.length < words.length);
+
+  const likeliest = respaced.sort((a, b) => b.weight - a.weight).slice(0, MAX_VARIANTS);
+  return [
+    ...likeliest.map((variant) => ({ words: variant.words, openEnded: false })),
+    ...shortened.map((kept) => ({
+      words: kept,
+      openEnded: openEnded && kept.at(-1) === words.at(-1),
+    })),
+  ].map((variant) => ({ ...variant, cost: COST.rewording }));
+}

@@ -1,0 +1,125 @@
+/** Searches several indexes as one: strictly first, and more leniently only while that can help. */
+import type { SearchRequest } from '@/core/api/requests';
+import { distanceM } from '@/core/geo/point';
+import type { PlaceResult } from '@/core/model/place';
+import { foldedWords } from '@/core/search/fold';
+import { couldBeSamePlace } from '@/server/places/samePlace';
+
+import { COST, SUBMITTED_COSTS, TOP_WEIGHT, TYPING_COSTS } from './costs';
+import { findMatches, type Match, type Ranking, type Source } from './findMatches';
+import { houseReadings, type Reading, rewordings } from './readings';
+import { type Leniency, type Term, termsFor, typoCost, typosAllowed } from './terms';
+
+const MAX_RESULTS = 10;
+/** Longer than any name with its address. Words past it are ignored. */
+const MAX_WORDS = 16;
+/** A result this far behind the best one is noise. */
+const MAX_SCORE_GAP = 5;
+/** However obscure, the place whose exact name was typed is listed by this position. */
+const EXACT_MATCH_RANK = 2;
+
+const PASSES: readonly Leniency[] = [
+  { context: false, typos: 0 },
+  { context: true, typos: 0 },
+  { context: true, typos: 1 },
+  { context: true, typos: 2 },
+];
+
+function isWorthTrying(
+  { context, typos }: Leniency,
+  words: readonly string[],
+  best: Match | undefined,
+  { costs }: Ranking,
+): boolean {
+  if (!context) return true;
+  if (words.length === 1 && typos === 0) return false;
+  if (typos === 2 && !words.some((word) => typosAllowed(word) === 2)) return false;
+  if (!best) return true;
+  // Several words don't spell out a whole name by accident.
+  if (best.isExact && words.length > 1 && typos > 0) return false;
+  return best.score < TOP_WEIGHT - (typos ? typoCost(typos, costs) : 2 * COST.context);
+}
+
+function searchSource(source: Source, plain: Reading, pass: Leniency, ranking: Ranking): Match[] {
+  const texts = pass.typos === 1 ? rewordings(plain, source.vocabularies.name) : [];
+  const readings = [plain, ...texts].flatMap((reading) =>
+    source.house ? [reading, ...houseReadings(reading)] : reading,
+  );
+
+  const knownTerms = new Map<string, Term[]>();
+  return readings.flatMap((reading) => {
+    const { words, openEnded } = reading;
+    // One liberty at a time: a reworded query has no typos.
+    const leniency = {
+      context: pass.context && words.length > 1,
+      typos: reading.cost ? 0 : pass.typos,
+    };
+    const query: Term[][] = [];
+    for (const [index, word] of words.entries()) {
+      const isLast = openEnded && index === words.length - 1;
+      const key = `${word} ${isLast} ${leniency.context} ${leniency.typos}`;
+      const terms = knownTerms.get(key) ?? termsFor(source, word, isLast, leniency, ranking.costs);
+      knownTerms.set(key, terms);
+      if (terms.length === 0) return [];
+      query.push(terms);
+    }
+    const addsNothing =
+      pass.context && !pass.typos && query.flat().every(({ field }) => field === 'name');
+    return addsNothing ? [] : findMatches(source, reading, query, ranking);
+  });
+}
+
+/** Reads the best matches' places, leaving out further names, stretches and copies of each. */
+function distinctPlaces(matches: readonly Match[]): PlaceResult[] {
+  const floor = (matches[0]?.score ?? 0) - MAX_SCORE_GAP;
+  const seen: Match[] = [];
+  const listed: { match: Match; place: PlaceResult }[] = [];
+  for (const match of matches) {
+    if (listed.length === MAX_RESULTS) break;
+    if (match.score < floor && !match.isExact) continue;
+    const isRepeat = (other: Match) =>
+      other.source === match.source &&
+      (other.placeId === match.placeId ||
+        (match.streetId > 0 && other.streetId === match.streetId && !match.house));
+    if (seen.some(isRepeat)) continue;
+    seen.push(match);
+
+    const place = match.house ?? match.source.place(match.placeId);
+    if (!place) continue;
+    const isCopy = (other: (typeof listed)[number]) =>
+      other.place.placeRef === place.placeRef ||
+      ((other.match.foldedName === match.foldedName || other.place.name === place.name) &&
+        couldBeSamePlace(other.place, place));
+    if (!listed.some(isCopy)) listed.push({ match, place });
+  }
+  return listed.map(({ place }) => place);
+}
+
+/** Moves the best exact match up to just behind the leading places. */
+function promoteExactMatch(matches: Match[]): void {
+  const exactAt = matches.findIndex(({ isExact }) => isExact);
+  if (exactAt > EXACT_MATCH_RANK)
+    matches.splice(EXACT_MATCH_RANK, 0, ...matches.splice(exactAt, 1));
+}
+
+export function searchPlaces(
+  sources: readonly Source[],
+  { text, near, typing }: SearchRequest,
+): PlaceResult[] {
+  const words = foldedWords(text).slice(0, MAX_WORDS);
+  if (words.length === 0) return [];
+  const plain: Reading = { words, openEnded: true, cost: 0 };
+  const ranking: Ranking = { costs: typing ? TYPING_COSTS : SUBMITTED_COSTS, near };
+
+  const matches: Match[] = [];
+  for (const pass of PASSES) {
+    if (!isWorthTrying(pass, words, matches[0], ranking)) continue;
+    for (const source of sources) matches.push(...searchSource(source, plain, pass, ranking));
+    matches.sort((a, b) => b.score - a.score);
+  }
+  promoteExactMatch(matches);
+
+  const places = distinctPlaces(matches);
+  if (near) for (const place of places) place.distanceM = Math.round(distanceM(near, place));
+  return places;
+}

@@ -1,0 +1,58 @@
+/** The few ways in which the place index uses SQLite. */
+import { rmSync } from 'node:fs';
+import { pathToFileURL } from 'node:url';
+
+import Libsql from 'libsql';
+
+export type Database = Libsql.Database;
+type Parameter = string | number;
+
+/** Never creates the file. Being immutable spares every query its locks, most of its cost. */
+export function openReadOnly(file: string): Database {
+  const db = new Libsql(`${pathToFileURL(file).href}?mode=ro&immutable=1`);
+  db.exec('PRAGMA cache_size = -32768');
+  return db;
+}
+
+/**
+ * Starts an empty database, with scratch tables (`scratch.x`) in a file beside it so that a large
+ * import doesn't fill memory. Nothing is journalled: the caller discards an unfinished file.
+ */
+export function createDatabase(file: string): { db: Database; finish(): void } {
+  const scratchFile = `${file}.scratch`;
+  for (const stale of [file, scratchFile]) rmSync(stale, { force: true });
+  const db = new Libsql(file);
+  db.prepare('ATTACH ? AS scratch').run([scratchFile]);
+  for (const schema of ['main', 'scratch']) {
+    db.exec(`PRAGMA ${schema}.journal_mode = OFF; PRAGMA ${schema}.synchronous = OFF;
+             PRAGMA ${schema}.cache_size = -32768`);
+  }
+  db.exec('PRAGMA temp_store = MEMORY; BEGIN');
+  return {
+    db,
+    finish() {
+      db.exec('COMMIT; DETACH scratch');
+      db.close();
+      rmSync(scratchFile);
+    },
+  };
+}
+
+/**
+ * Prepares a query whose one column, `json`, holds JSON. The rows come back joined in one string,
+ * which is several times quicker than having the driver build each of them.
+ */
+export function jsonQuery<Row>(db: Database, sql: string): (...parameters: Parameter[]) => Row[] {
+  const statement = db.prepare(`SELECT group_concat(json) FROM (${sql})`).raw();
+  return (...parameters) => {
+    const [joined] = statement.get(parameters) as [string | null];
+    return joined ? (JSON.parse(`[${joined}]`) as Row[]) : [];
+  };
+}
+
+/** Streams the rows of a query whose one column holds JSON. */
+export function* jsonRows<Row>(db: Database, sql: string): Generator<Row> {
+  for (const row of db.prepare(sql).raw().iterate([])) {
+    yield JSON.parse((row as [string])[0]) as Row;
+  }
+}
