@@ -62,6 +62,6 @@ export function NearbyDrawer({ search }: { search: NearbySearch }) {
 }
 
 const styles = StyleSheet.create({
-  offer: { alignItems: 'center', paddingTop: space.s + size.bar + space.m },
+  offer: { alignItems: 'center', paddingTop: size.bar + 2 * space.m },
   list: { marginHorizontal: -space.l },
 });

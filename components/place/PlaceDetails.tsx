@@ -1,5 +1,4 @@
-import { openURL } from 'expo-linking';
-import { StyleSheet, View } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -46,7 +45,8 @@ function Detail({ icon, label, text, url }: DetailProps) {
     </>
   );
   if (!url) return <View style={styles.detail}>{content}</View>;
-  const open = () => openURL(url).catch(() => notices.show({ text: `Couldn't open ${text}` }));
+  const open = () =>
+    Linking.openURL(url).catch(() => notices.show({ text: `Couldn't open ${text}` }));
   return (
     <Touchable
       role="link"

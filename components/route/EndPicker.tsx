@@ -26,10 +26,10 @@ export function EndPicker({ plan, name, firstPoint, onChoose, onCancel }: Props)
   const [point, setPoint] = useState(firstPoint);
   const { label } = usePlaceName(point);
   const end = useMemo(() => placeEnd({ label, ...point }), [label, point]);
-  const pins = useMemo(() => {
-    const { origin, destination } = { ...plan, [name]: end };
-    return endPins(origin, destination);
-  }, [plan, name, end]);
+  const pins = useMemo(
+    () => (name === 'origin' ? endPins(end, plan.destination) : endPins(plan.origin, end)),
+    [plan, name, end],
+  );
 
   useMapDrawing('pins', pins);
   useMapTap((tap) => 'point' in tap && setPoint(tap.point));

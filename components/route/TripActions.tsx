@@ -3,10 +3,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SaveTripDialog } from '@/components/saved/SaveTripDialog';
 import { Button } from '@/components/ui/Button';
+import type { IconName } from '@/components/ui/Icon';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Route, Waypoint } from '@/core/model/route';
 import { usePlaceName } from '@/hooks/usePlaceName';
 import { useStartTrip } from '@/hooks/useStartTrip';
+import { tripDraft } from '@/services/guidance/tripDraft';
 import { type CompletePlan, routedMode } from '@/services/planner/plan';
 import { space } from '@/style/tokens';
 
@@ -30,43 +32,37 @@ export function TripActions({ plan, route }: { plan: CompletePlan; route: Route 
   const destination = useWaypoint(plan.destination);
   const trip = { route, mode: routedMode(plan.mode), origin, destination };
   const roomy = width / fontScale >= ROOMY_WIDTH_PX;
-  const { distanceM, durationS, polyline } = route;
+  // Someone who is far from anywhere covered has no use for guidance.
+  const previewFirst = plan.origin.source === 'standIn';
+  const emphasis = (main: boolean, icon: IconName) =>
+    ({
+      tone: main ? 'filled' : 'outlined',
+      icon: main || roomy ? icon : undefined,
+      style: [styles.action, main && styles.main],
+    }) as const;
 
   return (
     <View style={styles.actions}>
       <Button
-        tone="outlined"
-        icon={roomy ? 'bookmark-border' : undefined}
+        {...emphasis(false, 'bookmark-border')}
         label="Save trip"
         onPress={() => setSaving(true)}
-        style={styles.action}
       />
       <Button
-        tone="outlined"
-        icon={roomy ? 'play-arrow' : undefined}
+        {...emphasis(previewFirst, 'play-arrow')}
         label="Preview"
         onPress={() => guidance.preview(trip)}
-        style={styles.action}
       />
       <Button
-        icon="navigation"
+        {...emphasis(!previewFirst, 'navigation')}
         label="Start"
         disabled={starting}
         onPress={() => {
           setStarting(true);
           void start(trip).finally(() => setStarting(false));
         }}
-        style={[styles.action, styles.start]}
       />
-      {saving && (
-        <SaveTripDialog
-          trip={{
-            name: `${origin.label} to ${destination.label}`,
-            ...{ origin, destination, mode: plan.mode, distanceM, durationS, polyline },
-          }}
-          onClose={() => setSaving(false)}
-        />
-      )}
+      {saving && <SaveTripDialog trip={tripDraft(trip)} onClose={() => setSaving(false)} />}
     </View>
   );
 }
@@ -74,5 +70,5 @@ export function TripActions({ plan, route }: { plan: CompletePlan; route: Route 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
   action: { flexGrow: 1, gap: space.xs, paddingHorizontal: space.s },
-  start: { flexGrow: 4 },
+  main: { flexGrow: 4 },
 });

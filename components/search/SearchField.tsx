@@ -1,4 +1,4 @@
-import { type Ref } from 'react';
+import type { Ref } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -19,7 +19,7 @@ interface Props {
 export function SearchField({ ref, label, text, onChange, onSubmit, onClear, onBack }: Props) {
   const button = { tone: 'plain', color: colors.textSecondary } as const;
   return (
-    <View role="search" style={styles.field}>
+    <View style={styles.field}>
       {onBack ? (
         <IconButton {...button} icon="arrow-back" label="Back" onPress={onBack} />
       ) : (

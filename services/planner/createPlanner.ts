@@ -71,12 +71,10 @@ export function createPlanner(dependencies: Dependencies): Planner {
     if (!origin || !destination || ![origin.source, destination.source].includes('device')) return;
     const change = ++changes;
     const mapCenter = camera.view.getState().center;
-    const [fix, health] = await Promise.all([
-      location.locate(),
-      queries.ensureQueryData(healthQuery(api)).catch(() => undefined),
-    ]);
+    const fix = await location.locate();
     if (change !== changes) return;
 
+    const health = queries.getQueryData(healthQuery(api).queryKey);
     const to = destination.point;
     const stranded = fix && to && health && !coversRoute(health, routedMode(mode), [fix, to]);
     const standIn = stranded && !originPicked && standInOrigin(health, mode, to, mapCenter);
