@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { useStore } from 'zustand';
+
+import { Notice } from '@/components/ui/Notice';
+import { useServices } from '@/contexts/ServicesContext';
+import { regionAt } from '@/core/api/coverage';
+import { gapAt, type MapGap } from '@/core/map/coverage';
+import { useHealth } from '@/hooks/useHealth';
+
+const TEXTS: Record<MapGap, string> = {
+  streets:
+    'No street map here. Add this area’s OpenStreetMap extract to the server, or use a Google Maps key on a phone.',
+  imagery:
+    'Satellite imagery ends at country scale, so this is the drawn map. A Google Maps key on a phone brings close-ups.',
+  relief:
+    'Relief shading ends at country scale, so this is the drawn map. A Google Maps key on a phone brings close-ups.',
+};
+
+/** Says what the built-in map lacks at this place and zoom, and what would bring it. */
+export function CoverageNotice() {
+  const { camera } = useServices();
+  const health = useHealth();
+  const isBuiltIn = useStore(camera.status, ({ engine }) => engine === 'builtIn');
+  const { layer } = useStore(camera.layer);
+  // Until the backend has said what it covers, nothing is known to be missing.
+  const gap = useStore(camera.view, ({ zoom, center }) =>
+    gapAt(layer, zoom, !health || regionAt(health, center) !== undefined),
+  );
+  const [dismissed, setDismissed] = useState<readonly MapGap[]>([]);
+
+  if (!isBuiltIn || !gap || dismissed.includes(gap)) return null;
+  return <Notice text={TEXTS[gap]} onDismiss={() => setDismissed([...dismissed, gap])} />;
+}

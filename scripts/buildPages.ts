@@ -1,0 +1,3 @@
+import { buildPages } from './pages/build';
+
+void buildPages();
