@@ -1,4 +1,4 @@
-import { useRef, type ComponentProps } from 'react';
+import { useRef, useState, type ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -22,9 +22,8 @@ interface Props extends Omit<ComponentProps<typeof ListRow>, 'title' | 'actions'
 export function SavedRow({ onPress, onEdit, onDelete, ...row }: Props) {
   const swipeable = useRef<SwipeableMethods>(null);
   // A browser ends a mouse drag with a click, which must not press what is under it.
-  const dragged = useRef(false);
+  const [dragged, setDragged] = useState(false);
   const deleting = useRef(false);
-  const unlessDragged = (action: () => unknown) => () => void (dragged.current || action());
 
   async function remove() {
     if (deleting.current) return;
@@ -40,13 +39,13 @@ export function SavedRow({ onPress, onEdit, onDelete, ...row }: Props) {
       ref={swipeable}
       rightThreshold={DELETE_DISTANCE_PX}
       renderRightActions={DeleteGround}
-      onSwipeableOpenStartDrag={() => (dragged.current = true)}
-      onSwipeableClose={() => (dragged.current = false)}
+      onSwipeableOpenStartDrag={() => setDragged(true)}
+      onSwipeableClose={() => setDragged(false)}
       onSwipeableWillOpen={() => void remove()}
     >
       <ListRow
         {...row}
-        onPress={unlessDragged(onPress)}
+        onPress={() => dragged || onPress()}
         actions={
           <View style={[layout.row, styles.buttons]}>
             {onEdit && (
@@ -54,14 +53,14 @@ export function SavedRow({ onPress, onEdit, onDelete, ...row }: Props) {
                 {...button}
                 icon="edit"
                 label={`Edit ${row.title}`}
-                onPress={unlessDragged(onEdit)}
+                onPress={() => dragged || onEdit()}
               />
             )}
             <IconButton
               {...button}
               icon="delete-outline"
               label={`Delete ${row.title}`}
-              onPress={unlessDragged(remove)}
+              onPress={() => dragged || void remove()}
             />
           </View>
         }

@@ -24,8 +24,8 @@ export async function openStorage(notices: Notices): Promise<Storage> {
 
   async function openValue<Value>(name: string, schema: z.ZodType<Value>, fallback: Value) {
     const failureText = "Couldn't save to this device. Its storage may be full.";
-    const record = createSingleRecord({ name, schema, fallback, notices, failureText });
-    const stored = await record.read().catch(() => fallback);
+    const record = createSingleRecord<Value>({ name, schema, fallback, notices, failureText });
+    const stored: Value = await record.read().catch(() => fallback);
     const store = createStore(() => ({ value: stored }));
     return {
       store,

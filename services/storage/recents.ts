@@ -1,6 +1,7 @@
 import uniqBy from 'lodash/uniqBy';
 
 import { MAX_RECENT_SEARCHES, recentSearchSchema, type RecentSearch } from '@/core/model/saved';
+import { fold } from '@/core/search/fold';
 import type { Notices } from '@/services/notices';
 import { createTurns } from '@/services/turns';
 
@@ -8,8 +9,7 @@ import { newId } from './newId';
 import { openRecordList } from './recordList';
 import type { Storage } from './types';
 
-const identityOf = ({ placeRef, query }: RecentSearch) =>
-  placeRef ?? query.trim().replace(/\s+/g, ' ').toLowerCase();
+const identityOf = ({ placeRef, query }: RecentSearch) => placeRef ?? (fold(query) || query);
 
 export async function openRecents(notices: Notices): Promise<Storage['recents']> {
   const list = await openRecordList('recent', recentSearchSchema, ({ at }) => at);

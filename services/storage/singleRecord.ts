@@ -39,7 +39,8 @@ export function createSingleRecord<Value>(options: Options<Value>) {
     if (!change) return;
     try {
       const { key, value } = await find();
-      await writeText(key, JSON.stringify(change(value)));
+      // Checked, since a record that this release can't read back would block its key for good.
+      await writeText(key, JSON.stringify(schema.parse(change(value))));
       if (unwritten === change) unwritten = null;
       failureShown = false;
     } catch {
