@@ -22,6 +22,8 @@ export const EASE_MS = 300;
 
 /** The steepness that the paper's users liked best. */
 const RHO = 1.42;
+/** Within this share of the view, an arc would only be a wobble. */
+const NEARBY_SHARE = 0.75;
 const MS_PER_UNIT_OF_PATH = 260;
 const MS_PER_DEGREE = 2.5;
 
@@ -69,9 +71,9 @@ export function planFlight(from: Camera, to: Camera, viewport: Viewport): Path {
   const timeFor = (S: number) =>
     clamp(EASE_MS + Math.max(S * MS_PER_UNIT_OF_PATH, turnMs(from, to)), 0, MAX_FLIGHT_MS);
 
-  const isZoomOnly = u1 < 1e-4 * Math.min(w0, w1);
-  if (isZoomOnly) {
-    return { ...planStraight(from, to), durationMs: timeFor(Math.abs(Math.log(w1 / w0)) / RHO) };
+  if (u1 < NEARBY_SHARE * Math.min(w0, w1)) {
+    const length = Math.hypot(Math.log(w1 / w0) / RHO, u1 / w0);
+    return { ...planStraight(from, to), durationMs: timeFor(length) };
   }
 
   const r = (w: number, sign: number) =>

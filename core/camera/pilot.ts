@@ -127,6 +127,7 @@ export function createPilot(cockpit: Cockpit) {
   return {
     padding: () => padding,
     isHeld: () => fingerDown,
+    isFlying: () => leg !== null,
 
     obey(command: CameraCommand): void {
       id = command.id;
@@ -161,6 +162,13 @@ export function createPilot(cockpit: Cockpit) {
       handMoving = true;
       leg = waiting = null;
       cockpit.emit({ type: 'moved', id, camera, byHand: true });
+    },
+
+    /** The map has come to rest somewhere else than it was told to, as Google's does at its limits. */
+    correct(actual: Camera): void {
+      if (leg) return;
+      camera = actual;
+      settle();
     },
 
     handRested(): void {

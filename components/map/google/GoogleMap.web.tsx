@@ -1,0 +1,2 @@
+/** react-native-maps has no map for the browser, and importing it breaks the web bundle. */
+export const GoogleMap = () => null;

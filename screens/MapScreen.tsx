@@ -1,0 +1,119 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CoordinatesField } from '@/components/coordinates/CoordinatesField';
+import { LocationBanner } from '@/components/location/LocationBanner';
+import { AppearanceButtons } from '@/components/map/AppearanceButtons';
+import { CoverageNotice } from '@/components/map/builtin/CoverageNotice';
+import { CentreMark } from '@/components/map/CentreMark';
+import { CompassChip } from '@/components/map/CompassChip';
+import { GlobeButton } from '@/components/map/GlobeButton';
+import { LayerMenu } from '@/components/map/LayerMenu';
+import { MyLocationButton } from '@/components/map/MyLocationButton';
+import { RegionOffer } from '@/components/map/RegionOffer';
+import { SearchPill } from '@/components/map/SearchPill';
+import { ZoomButtons } from '@/components/map/ZoomButtons';
+import { PlaceOverlay } from '@/components/place/PlaceOverlay';
+import { StreetViewPin } from '@/components/streetview/StreetViewPin';
+import { useCoveredInsets } from '@/hooks/useCoveredInsets';
+import { useMapCover } from '@/hooks/useMapCover';
+import { layout } from '@/style/theme';
+import { size, space } from '@/style/tokens';
+
+/** Kept free along the bottom for Google's logo or the map's credits. */
+const CREDITS_PX = 32;
+const BOTTOM_ROW_PX = size.control + space.m;
+const APPEARANCE_PX = 3 * size.control + space.m;
+const ZOOM_PX = 2 * size.control + space.m;
+
+export function MapScreen() {
+  const safe = useSafeAreaInsets();
+  const sheetPx = useCoveredInsets().bottom;
+  const [choosingLayer, setChoosingLayer] = useState(false);
+  const [bannerDismissed, setBannerDismissed] = useState(false);
+  const [belowBannerPx, setBelowBannerPx] = useState(Infinity);
+
+  const coverTop = useMapCover('top');
+  const paddingTop = safe.top + space.m;
+  useEffect(() => coverTop(paddingTop + size.bar), [coverTop, paddingTop]);
+
+  // A sheet takes the bottom row's place, and the other controls stay while there is room.
+  const hasSheet = sheetPx > 0;
+  const roomPx = belowBannerPx - (hasSheet ? sheetPx : BOTTOM_ROW_PX + CREDITS_PX);
+  const sides = { paddingLeft: safe.left + space.l, paddingRight: safe.right + space.l };
+
+  return (
+    <>
+      {!hasSheet && <CentreMark />}
+      <View style={[layout.overlay, styles.column, sides, { paddingTop }]}>
+        <SearchPill />
+        {!bannerDismissed && !hasSheet && (
+          <LocationBanner style={layout.panel} onDismiss={() => setBannerDismissed(true)} />
+        )}
+        <View
+          style={[layout.fill, styles.column]}
+          onLayout={({ nativeEvent }) => setBelowBannerPx(nativeEvent.layout.height)}
+        >
+          {roomPx >= APPEARANCE_PX && (
+            <View style={[styles.row, styles.top]}>
+              <View style={styles.column}>
+                <CompassChip />
+                <GlobeButton />
+              </View>
+              <View
+                style={[layout.fill, styles.column, choosingLayer ? styles.right : styles.centre]}
+              >
+                {choosingLayer ? (
+                  <LayerMenu onClose={() => setChoosingLayer(false)} />
+                ) : (
+                  <CoverageNotice />
+                )}
+              </View>
+              <AppearanceButtons
+                choosingLayer={choosingLayer}
+                onLayers={() => setChoosingLayer(!choosingLayer)}
+              />
+            </View>
+          )}
+          <View style={[styles.column, styles.bottom, { bottom: sheetPx + CREDITS_PX }]}>
+            <View style={styles.row}>
+              {hasSheet ? <View /> : <RegionOffer />}
+              {roomPx >= APPEARANCE_PX + ZOOM_PX + (hasSheet ? CREDITS_PX : 0) && (
+                <View style={styles.zoom}>
+                  <ZoomButtons />
+                </View>
+              )}
+            </View>
+            {!hasSheet && (
+              <View style={[styles.row, styles.bottomRow]}>
+                <StreetViewPin />
+                <CoordinatesField />
+                <MyLocationButton onPress={() => setBannerDismissed(false)} />
+              </View>
+            )}
+          </View>
+        </View>
+      </View>
+      <PlaceOverlay />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { gap: space.m, pointerEvents: 'box-none' },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: space.s,
+    pointerEvents: 'box-none',
+  },
+  // The layer menu opens over the controls below it.
+  top: { alignItems: 'flex-start', zIndex: 1 },
+  centre: { alignItems: 'center' },
+  right: { alignItems: 'flex-end' },
+  bottom: { position: 'absolute', left: 0, right: 0 },
+  zoom: { marginLeft: 'auto' },
+  bottomRow: { alignItems: 'center' },
+});
