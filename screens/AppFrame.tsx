@@ -1,6 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { ResumeTripDialog } from '@/components/guidance/ResumeTripDialog';
@@ -29,7 +28,6 @@ interface Props {
 export function AppFrame({ screen, children }: Props) {
   const { guidance } = useServices();
   const navigation = useAppNavigation();
-  const { bottom } = useSafeAreaInsets();
   const guidanceState = useStore(guidance.status, ({ state }) => state);
 
   const guiding = guidanceState !== 'idle';
@@ -61,7 +59,7 @@ export function AppFrame({ screen, children }: Props) {
             <MapOverlay />
           </CrashBoundary>
         )}
-        <NoticeHost bottomPx={hasTabs ? 0 : bottom + TRIP_BAR_CLEARANCE} />
+        <NoticeHost overMap={overMap} />
       </View>
       {hasTabs && (
         <TabBar
@@ -77,9 +75,6 @@ export function AppFrame({ screen, children }: Props) {
     </View>
   );
 }
-
-// A notice must never sit on Stop.
-const TRIP_BAR_CLEARANCE = 96;
 
 const styles = StyleSheet.create({
   screens: { flex: 1, overflow: 'hidden' },

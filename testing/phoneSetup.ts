@@ -10,6 +10,7 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-webview', () => jest.requireActual('./webView'));
+jest.mock('react-native-maps', () => jest.requireActual('./googleMap'));
 jest.mock('expo-font', () => ({
   useFonts: () => [true, null],
   isLoaded: () => true,

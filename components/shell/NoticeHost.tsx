@@ -1,17 +1,24 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/contexts/ServicesContext';
+import { useCoveredInsets } from '@/hooks/useCoveredInsets';
 import { layout } from '@/style/theme';
 import { colors, radius, shadows, size, space } from '@/style/tokens';
 
 const DEFAULT_DURATION_MS = 4000;
 
-/** Shows the passing notice, `bottomPx` above the bottom of the screen area. */
-export function NoticeHost({ bottomPx }: { bottomPx: number }) {
+// Clears the map's credits and its bottom row of buttons.
+const MAP_CLEARANCE_PX = 80;
+
+/** Shows the passing notice. Over the map it stays above drawers and the trip bar. */
+export function NoticeHost({ overMap }: { overMap: boolean }) {
+  const covered = useCoveredInsets();
+  const { bottom } = useSafeAreaInsets();
   const { notices } = useServices();
   const notice = useStore(notices.store, ({ current }) => current);
 
@@ -25,7 +32,13 @@ export function NoticeHost({ bottomPx }: { bottomPx: number }) {
   if (!notice) return null;
   const { text, action } = notice;
   return (
-    <View style={[layout.overlay, styles.host, { bottom: bottomPx }]}>
+    <View
+      style={[
+        layout.overlay,
+        styles.host,
+        { bottom: overMap ? covered.bottom + MAP_CLEARANCE_PX : bottom },
+      ]}
+    >
       <View role="alert" style={[layout.panel, styles.bar]}>
         <Text variant="small" color={colors.onAccent} style={styles.text}>
           {text}
