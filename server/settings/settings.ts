@@ -40,7 +40,9 @@ const environmentSchema = z.object({
   REGION_FILES: optional(listOf(filePath)),
   OSM_CONTACT: optional(z.email('must be an e-mail address')),
   ...mapValues(PUBLIC_SERVERS, () => optional(webAddress)),
-  STREET_VIEW_KEY: optional(z.string().regex(/^\S+$/, 'must be a key with no spaces in it')),
+  STREET_VIEW_KEY: optional(
+    z.string().regex(/^[!-~]+$/, 'must be a key in plain ASCII, with no spaces'),
+  ),
   STREET_VIEW_SECRET: optional(
     z.string().regex(/^[\w+/-]+={0,2}$/, "must be Google's URL signing secret, in base64"),
   ),

@@ -25,7 +25,7 @@ export interface Reply {
 
 export type Behaviour = (asked: Asked) => Reply | Promise<Reply>;
 
-export const hang: Behaviour = () => new Promise(() => {});
+export const hang: Behaviour = () => new Promise(() => undefined);
 
 export const refuse =
   (status: number, headers?: Reply['headers']): Behaviour =>
