@@ -8,9 +8,11 @@ import { useServices } from '@/contexts/ServicesContext';
 import type { CameraEngine, CameraEvent } from '@/core/camera/engine';
 import type { MapCommand, MapEvent, MapLook } from '@/core/map/protocol';
 import type { MapAppearance } from '@/core/map/scene';
-import { sceneChanges } from '@/core/map/sceneChanges';
+
 import { useHealth } from '@/hooks/useHealth';
 import { colors, size } from '@/style/tokens';
+
+import { mirrorScene } from './mirrorScene';
 
 interface Props {
   ref: Ref<CameraEngine>;
@@ -42,14 +44,10 @@ export function BuiltInMap({ ref, appearance: { layer, threeD }, onCameraEvent }
   function connect(send: Send) {
     page.current = send;
     send({ type: 'look', look });
-    send({ type: 'scene', parts: scene.store.getState() });
-    const unsubscribe = scene.store.subscribe((now, before) => {
-      const parts = sceneChanges(now, before);
-      if (Object.keys(parts).length > 0) send({ type: 'scene', parts });
-    });
+    const stopMirroring = mirrorScene(scene.store, (parts) => send({ type: 'scene', parts }));
     return () => {
       page.current = null;
-      unsubscribe();
+      stopMirroring();
     };
   }
 

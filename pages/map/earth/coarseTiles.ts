@@ -45,5 +45,6 @@ export function cutCoarseTile({ z, x, y }: TileAddress): ArrayBuffer {
   const layers = Object.entries(indexes).map(
     ([name, index]) => [name, index.getTile(z, x, y) ?? { features: [] }] as const,
   );
-  return new Uint8Array(fromGeojsonVt(Object.fromEntries(layers), { version: 2 })).buffer;
+  return new Uint8Array(fromGeojsonVt(Object.fromEntries(layers), { version: 2, extent: 4096 }))
+    .buffer;
 }

@@ -2,7 +2,7 @@
 import type { LayerSpecification, SymbolLayerSpecification } from 'maplibre-gl';
 
 import type { Bounds } from '@/core/geo/bounds';
-import { GROUND_FADE, PICTURE_FADES, STREET_ZOOM } from '@/core/map/coverage';
+import { GROUND_FADES, PICTURE_FADES, STREET_ZOOM } from '@/core/map/coverage';
 import type { MapLook } from '@/core/map/protocol';
 
 import { byClass, byZoom, FONTS, mapZoom, ofClass, type Expression } from './expressions';
@@ -16,13 +16,17 @@ const from = (layer: string) => ({ source: 'world', 'source-layer': layer });
 export function worldGround({ layer }: MapLook): LayerSpecification[] {
   // Further out the picture hides all this, and it would only cost frames.
   const minzoom = mapZoom(PICTURE_FADES[layer][0]);
-  const [groundFull, groundGone] = [mapZoom(GROUND_FADE[0]), mapZoom(GROUND_FADE[1])];
+  const ground = layer === 'terrain' ? 'relief' : 'landcover';
+  const [groundFull, groundGone] = [
+    mapZoom(GROUND_FADES[ground][0]),
+    mapZoom(GROUND_FADES[ground][1]),
+  ];
   return [
     { id: 'land', type: 'background', minzoom, paint: { 'background-color': palette.land } },
     {
       id: 'ground-picture',
       type: 'raster',
-      source: layer === 'terrain' ? 'relief' : 'landcover',
+      source: ground,
       minzoom,
       maxzoom: groundGone,
       paint: {
@@ -105,7 +109,8 @@ export function worldLabels({ layer, regions }: MapLook): LayerSpecification[] {
     id: `world-${id}`,
     type: 'symbol',
     ...from('label'),
-    ...(layer === 'satellite' && { minzoom: switchZoom }),
+    // Always given, because a change of style can't take a zoom limit away.
+    minzoom: layer === 'satellite' ? switchZoom : 0,
     maxzoom,
     filter: ['all', hasRoom, filter],
     layout: {
@@ -113,6 +118,8 @@ export function worldLabels({ layer, regions }: MapLook): LayerSpecification[] {
       'text-font': FONTS.medium,
       'text-max-width': 7,
       'text-padding': 4,
+      // On the globe, names lie on the ground, or those at its edge would stick out into space.
+      'text-pitch-alignment': ['step', ['zoom'], 'map', 3, 'viewport'],
       'symbol-sort-key': ['get', 'rank'],
       ...layout,
     },
