@@ -73,6 +73,7 @@ function* blocksOf(file: string) {
           if (field === 1) label.type = reader.readString();
           if (field === 3) label.length = reader.readVarint();
         }, null);
+        if (!/^OSM(Header|Data)$/.test(label.type)) throw new RangeError('A block has no type.');
         const blob = take(label.length, MAX_BLOCK_BYTES);
         return { type: label.type, endShare: offset / size, data: () => inflate(file, blob()) };
       });

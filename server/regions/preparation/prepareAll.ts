@@ -1,0 +1,62 @@
+/** Brings the data folder up to date. One process prepares at a time; the others wait for it. */
+import { mkdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import PQueue from 'p-queue';
+
+import { tryLock, type Release } from './fileLock';
+import { holdAll, isWhole, tidy } from './folders';
+import type { Step } from './plan';
+import { runStep, type Workshop } from './runStep';
+
+/** More at once would gain little, and each holds a whole extract's nodes in memory. */
+const MAX_CHILDREN = 4;
+const RETRY_MS = 200;
+
+type Options = Omit<Workshop, 'signal'>;
+
+/** Stops the other steps at the first failure, and settles only when every child has gone. */
+async function runMissing(steps: readonly Step[], options: Options): Promise<void> {
+  const queue = new PQueue({ concurrency: Math.min(MAX_CHILDREN, availableParallelism()) });
+  const failure = new AbortController();
+  const runs = new Map<Step | undefined, Promise<void>>();
+  for (const step of steps.filter(({ folder }) => !isWhole(folder))) {
+    const run = async () => {
+      await runs.get(step.after);
+      await queue.add(() => runStep(step, { ...options, signal: failure.signal }));
+    };
+    runs.set(
+      step,
+      run().catch((error: unknown) => failure.abort(error)),
+    );
+  }
+  await Promise.all(runs.values());
+  failure.signal.throwIfAborted();
+}
+
+/** Makes every step's folder, and keeps it from being removed until the result is called. */
+export async function prepareAll(
+  root: string,
+  steps: readonly Step[],
+  options: Options,
+): Promise<Release> {
+  mkdirSync(root, { recursive: true });
+  const folders = steps.map(({ folder }) => folder);
+  for (let attempt = 0; ; attempt++) {
+    const unlock = tryLock(path.join(root, 'preparing.lock'), 'exclusive');
+    try {
+      if (unlock) {
+        tidy(root, folders);
+        await runMissing(steps, options);
+      }
+      const release = holdAll(folders);
+      if (release) return release;
+    } finally {
+      unlock?.();
+    }
+    if (attempt === 1) options.onProgress('Waiting for another process that is preparing the data');
+    await sleep(RETRY_MS);
+  }
+}
