@@ -32,4 +32,4 @@ export const foldLetters = (text: string): string =>
 export const foldedWords = (text: string): string[] => foldLetters(text).split(' ').filter(Boolean);
 
 /** "Saint-Étienne " gives "saint etienne". */
-export const fold = (text: string): string => foldedWords(text).join(' ');
+export const fold = (text: string): string => foldLetters(text).replace(/ {2,}/g, ' ').trim();

@@ -20,9 +20,9 @@ const isClosedToPublic = ({ access }: Tags) => access === 'private' || access ==
 /** Private parking is in no category. */
 export function isInCategory(tags: Tags, category: Category): boolean {
   if (category === 'parking' && isClosedToPublic(tags)) return false;
-  return Object.entries(CATEGORY_TAGS[category]).some(([key, values]) =>
-    values.includes(tags[key] ?? ''),
-  );
+  const valuesByKey = CATEGORY_TAGS[category];
+  for (const key in valuesByKey) if (valuesByKey[key]?.includes(tags[key] ?? '')) return true;
+  return false;
 }
 
 /** The main one first: a gas station with an ATM is a gas station. */

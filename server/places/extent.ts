@@ -1,23 +1,22 @@
 /** Boxes around places. */
-import round from 'lodash/round';
 
 import { toRadians, wrap180 } from '@/core/geo/angles';
 import { type Bounds, centerOf, lonSpanDeg } from '@/core/geo/bounds';
 import { type LatLon, METRES_PER_DEGREE } from '@/core/geo/point';
 
 /** About 10 cm. */
-const DECIMALS = 6;
+export const roundedDeg = (deg: number): number => Math.round(deg * 1e6) / 1e6;
 
 export const roundedPoint = ({ lat, lon }: LatLon): LatLon => ({
-  lat: round(lat, DECIMALS),
-  lon: round(lon, DECIMALS),
+  lat: roundedDeg(lat),
+  lon: roundedDeg(lon),
 });
 
 export const roundedBounds = ({ west, south, east, north }: Bounds): Bounds => ({
-  west: round(west, DECIMALS),
-  south: round(south, DECIMALS),
-  east: round(east, DECIMALS),
-  north: round(north, DECIMALS),
+  west: roundedDeg(west),
+  south: roundedDeg(south),
+  east: roundedDeg(east),
+  north: roundedDeg(north),
 });
 
 export const cornersOf = ({ west, south, east, north }: Bounds): LatLon[] => [

@@ -21,7 +21,7 @@ export function openPlaceIndex(files: PlaceIndexFiles): PlaceIndex {
   const regions = files.regions.map(({ id, file, bounds }) => {
     const db = openReadOnly(file);
     const spatial = createSpatialReader(db);
-    const source: Source = { ...createTextReader(db, 'region'), house: spatial.house };
+    const source: Source = { ...createTextReader(db, 'region'), bounds, house: spatial.house };
     return { id, bounds, db, spatial, source };
   });
 

@@ -8,7 +8,7 @@ import type { Bounds } from '@/core/geo/bounds';
 import { type LatLon, pointOf } from '@/core/geo/point';
 import { fold } from '@/core/search/fold';
 import { addressLine, streetLine } from '@/server/places/addressLine';
-import { boundsAround } from '@/server/places/extent';
+import { boundsAround, roundedDeg } from '@/server/places/extent';
 import { type OsmFeature, refOf } from '@/server/places/osmFeature';
 import { type Database, jsonQuery } from '@/server/places/store/database';
 import { ADDRESSES_ONLY } from '@/server/places/store/format';
@@ -56,7 +56,7 @@ export interface Surroundings {
 }
 
 const roundedLines = (lines: Pair[][]) =>
-  lines.map((line) => line.map(([lon, lat]): Pair => [+lon.toFixed(6), +lat.toFixed(6)]));
+  lines.map((line) => line.map(([lon, lat]): Pair => [roundedDeg(lon), roundedDeg(lat)]));
 
 export function createStreetWriter(db: Database, text: TextWriter) {
   db.exec(`CREATE TABLE scratch.ways (street TEXT, json TEXT);

@@ -39,6 +39,8 @@ export const COST = {
 
 /** About the weight of the best-known places: no match can score more without being near. */
 export const TOP_WEIGHT = 7.5;
+/** The weight of a sizeable town. */
+export const TOWN_WEIGHT = 5.5;
 
 /** 4.5 on the spot, 3.9 at 1 km, 2.9 at 10 km, 1.7 at 100 km and nothing past 2,800 km. */
 export const nearness = (distanceM: number): number =>

@@ -1,4 +1,5 @@
 /** Looks one reading of a query up in one index, and scores what comes back. */
+import type { Bounds } from '@/core/geo/bounds';
 import { distanceM, type LatLon } from '@/core/geo/point';
 import type { PlaceResult } from '@/core/model/place';
 import {
@@ -22,6 +23,8 @@ export interface HouseMatch {
 }
 
 export interface Source extends TextReader {
+  /** Absent for the world. */
+  bounds?: Bounds;
   /** The house with this number on a stretch of street. Only regions have houses. */
   house?(streetPlaceId: number, numberWords: readonly string[]): HouseMatch | undefined;
 }

@@ -1,11 +1,12 @@
 /** Searches several indexes as one: strictly first, and more leniently only while that can help. */
 import type { SearchRequest } from '@/core/api/requests';
-import { distanceM } from '@/core/geo/point';
+import { distanceM, type LatLon } from '@/core/geo/point';
 import type { PlaceResult } from '@/core/model/place';
 import { foldedWords } from '@/core/search/fold';
+import { boundsAround, gapM } from '@/server/places/extent';
 import { couldBeSamePlace } from '@/server/places/samePlace';
 
-import { COST, SUBMITTED_COSTS, TOP_WEIGHT, TYPING_COSTS } from './costs';
+import { COST, nearness, SUBMITTED_COSTS, TOP_WEIGHT, TOWN_WEIGHT, TYPING_COSTS } from './costs';
 import { findMatches, type Match, type Ranking, type Source } from './findMatches';
 import { houseReadings, type Reading, rewordings } from './readings';
 import { type Leniency, type Term, termsFor, typoCost, typosAllowed } from './terms';
@@ -15,6 +16,10 @@ const MAX_RESULTS = 10;
 const MAX_WORDS = 16;
 /** A result this far behind the best one is noise. */
 const MAX_SCORE_GAP = 5;
+/** A correction is a guess, and is listed only if it is nearly as good as what was typed. */
+const MAX_TYPO_GAP = 1.5;
+/** Stands for the distance to a near town, which is unknown until the town is found. */
+const NEAR_TOWN_M = 30_000;
 /** However obscure, the place whose exact name was typed is listed by this position. */
 const EXACT_MATCH_RANK = 2;
 
@@ -37,10 +42,26 @@ function isWorthTrying(
   if (!best) return true;
   // Several words don't spell out a whole name by accident.
   if (best.isExact && words.length > 1 && typos > 0) return false;
-  return best.score < TOP_WEIGHT - (typos ? typoCost(typos, costs) : 2 * COST.context);
+  if (typos === 2) return best.score < TOWN_WEIGHT - typoCost(typos, costs);
+  return best.score < TOP_WEIGHT - (typos ? costs.typo : 2 * COST.context);
 }
 
-function searchSource(source: Source, plain: Reading, pass: Leniency, ranking: Ranking): Match[] {
+/** The most that nearness can add to a place in an index. */
+function bestNearness({ bounds }: Source, near?: LatLon): number {
+  if (!near) return 0;
+  return nearness(bounds ? gapM(bounds, boundsAround(near, 0)) : NEAR_TOWN_M);
+}
+
+/** `bestScore` is the score to beat, which spares looking up corrections that can't come close. */
+function searchSource(
+  source: Source,
+  plain: Reading,
+  pass: Leniency,
+  ranking: Ranking,
+  bestScore: number,
+): Match[] {
+  const { costs, near } = ranking;
+  const floor = bestScore - MAX_TYPO_GAP - bestNearness(source, near);
   const texts = pass.typos === 1 ? rewordings(plain, source.vocabularies.name) : [];
   const readings = [plain, ...texts].flatMap((reading) =>
     source.house ? [reading, ...houseReadings(reading)] : reading,
@@ -58,7 +79,8 @@ function searchSource(source: Source, plain: Reading, pass: Leniency, ranking: R
     for (const [index, word] of words.entries()) {
       const isLast = openEnded && index === words.length - 1;
       const key = `${word} ${isLast} ${leniency.context} ${leniency.typos}`;
-      const terms = knownTerms.get(key) ?? termsFor(source, word, isLast, leniency, ranking.costs);
+      const terms =
+        knownTerms.get(key) ?? termsFor(source, word, { ...leniency, isLast, costs, floor });
       knownTerms.set(key, terms);
       if (terms.length === 0) return [];
       query.push(terms);
@@ -114,7 +136,9 @@ export function searchPlaces(
   const matches: Match[] = [];
   for (const pass of PASSES) {
     if (!isWorthTrying(pass, words, matches[0], ranking)) continue;
-    for (const source of sources) matches.push(...searchSource(source, plain, pass, ranking));
+    const bestScore = matches[0]?.score ?? -Infinity;
+    for (const source of sources)
+      matches.push(...searchSource(source, plain, pass, ranking, bestScore));
     matches.sort((a, b) => b.score - a.score);
   }
   promoteExactMatch(matches);

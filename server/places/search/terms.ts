@@ -1,7 +1,7 @@
 /** What each word of a query may stand for in one index, and the FTS5 expression that finds it. */
 import { type Field, wordToken } from '@/server/places/store/format';
 import type { TextReader } from '@/server/places/store/textReader';
-import type { Vocabulary } from '@/server/places/store/vocabulary';
+import type { Correction, Vocabulary } from '@/server/places/store/vocabulary';
 
 import { synonymsOf } from './commonWords';
 import { COST, type Costs } from './costs';
@@ -11,6 +11,8 @@ export interface Term {
   field: Field;
   isPrefix: boolean;
   cost: number;
+  /** The FTS5 phrases that find it. */
+  phrases: string[];
 }
 
 export interface Leniency {
@@ -20,13 +22,24 @@ export interface Leniency {
   typos: 0 | 1 | 2;
 }
 
+export interface TermOptions extends Leniency {
+  /** The word ends the query, and so may be unfinished. */
+  isLast: boolean;
+  costs: Costs;
+  /** A correction is dropped if its weight, less its cost, is below this. */
+  floor: number;
+}
+
 /** Each is one more look-up, so only the likeliest are tried. */
 const MAX_CORRECTIONS = 8;
 /** With fewer letters, a slip in an unfinished word matches nearly anything. */
 const MIN_UNFINISHED_TYPO_LETTERS = 5;
+const MAX_ABBREVIATION_LETTERS = 4;
 const SECOND_TYPO_SHARE = 0.5;
+/** FTS5 reads every match of a long prefix before it returns one, but streams whole words. */
+const MAX_SPELLED_OUT = 4;
 
-export const hasDigit = (word: string): boolean => /\d/.test(word);
+const hasDigit = (word: string): boolean => /\d/.test(word);
 
 /** One typo from 4 letters and two from 8, counting the letter that may have been dropped. */
 export function typosAllowed(word: string): number {
@@ -37,68 +50,71 @@ export function typosAllowed(word: string): number {
 export const typoCost = (edits: number, { typo }: Costs): number =>
   edits && typo * (1 + (edits - 1) * SECOND_TYPO_SHARE);
 
-function correctedTerms(
+/** Folded words hold no quotes, so nothing that a user types is read as FTS5 syntax. */
+const quoted = (token: string) => `"${token}"`;
+
+function likeliestCorrections(
   vocabulary: Vocabulary,
-  field: Field,
   word: string,
-  { maxEdits, isLast, costs }: { maxEdits: number; isLast: boolean; costs: Costs },
-): Term[] {
+  { typos, isLast, costs, floor }: TermOptions,
+) {
+  const maxEdits = Math.min(typos, typosAllowed(word));
+  if (maxEdits === 0) return [];
   const unfinished = isLast && maxEdits === 1 && word.length >= MIN_UNFINISHED_TYPO_LETTERS;
-  return vocabulary
-    .corrections(word, maxEdits, unfinished)
-    .filter((fix) => Math.max(word.length, fix.word.length) >= 4 * fix.edits)
-    .map(({ word: text, edits, weight, isPrefix }) => {
-      const cost = typoCost(edits, costs);
-      const promise = weight - cost - (isPrefix ? costs.partial : 0);
-      return { text, field, isPrefix, cost, promise };
-    })
-    .sort((a, b) => b.promise - a.promise)
-    .slice(0, MAX_CORRECTIONS);
+  const minWeight = floor + typoCost(maxEdits, costs);
+  const promise = ({ weight, edits, isPrefix }: Correction) =>
+    weight - typoCost(edits, costs) - (isPrefix ? costs.partial : 0);
+  const fixes = vocabulary
+    .corrections(word, { maxEdits, unfinished, minWeight })
+    .filter(
+      (fix) => Math.max(word.length, fix.word.length) >= 4 * fix.edits && promise(fix) >= floor,
+    )
+    .sort((a, b) => promise(b) - promise(a));
+  return fixes.slice(0, MAX_CORRECTIONS);
 }
 
 /** Only terms that the index holds, so none at all means that the query can't match there. */
-export function termsFor(
-  { vocabularies }: TextReader,
-  word: string,
-  isLast: boolean,
-  { context, typos }: Leniency,
-  costs: Costs,
-): Term[] {
+export function termsFor({ vocabularies }: TextReader, word: string, options: TermOptions): Term[] {
+  const { context, typos, isLast, costs } = options;
   const terms: Term[] = [];
   const fields: Field[] = context ? ['name', 'context'] : ['name'];
   for (const field of fields) {
     const vocabulary = vocabularies[field];
-    const add = (text: string, isPrefix: boolean, cost: number) =>
-      terms.push({ text, field, isPrefix, cost });
+    const phraseOf = (text: string) => quoted(wordToken(text, field));
+    const addWord = (text: string, cost: number) => {
+      if (vocabulary.weightOf(text))
+        terms.push({ text, field, isPrefix: false, cost, phrases: [phraseOf(text)] });
+    };
+    const addPrefix = (text: string, cost: number) => {
+      const phrases = vocabulary.completions(text, MAX_SPELLED_OUT)?.map(phraseOf) ?? [
+        `${phraseOf(text)}*`,
+      ];
+      if (phrases.length > 0) terms.push({ text, field, isPrefix: true, cost, phrases });
+    };
 
-    if (vocabulary.weightOf(word)) add(word, false, 0);
-    for (const synonym of synonymsOf(word)) {
-      if (vocabulary.weightOf(synonym)) add(synonym, false, COST.synonym);
+    addWord(word, 0);
+    for (const synonym of synonymsOf(word)) addWord(synonym, COST.synonym);
+    if (field === 'context') {
+      if (isLast && word.length > 1 && !vocabulary.weightOf(word))
+        addPrefix(word, COST.unfinishedContext);
+    } else if (isLast) addPrefix(word, 0);
+    else if (typos && word.length <= MAX_ABBREVIATION_LETTERS && !hasDigit(word))
+      addPrefix(word, COST.abbreviation);
+
+    for (const fix of likeliestCorrections(vocabulary, word, options)) {
+      (fix.isPrefix ? addPrefix : addWord)(fix.word, typoCost(fix.edits, costs));
     }
-    if (vocabulary.hasPrefix(word)) {
-      if (field === 'context') {
-        if (isLast && word.length > 1) add(word, true, COST.unfinishedContext);
-      } else if (isLast) add(word, true, 0);
-      else if (typos && word.length <= 4 && !hasDigit(word)) add(word, true, COST.abbreviation);
-    }
-    const maxEdits = Math.min(typos, typosAllowed(word));
-    if (maxEdits)
-      terms.push(...correctedTerms(vocabulary, field, word, { maxEdits, isLast, costs }));
   }
   return terms;
 }
 
-/** Folded words hold no quotes, so nothing that a user types is read as FTS5 syntax. */
-export const anyToken = (tokens: readonly string[]): string => `("${tokens.join('" OR "')}")`;
+const anyPhrase = (phrases: Iterable<string>) => `(${[...phrases].join(' OR ')})`;
+
+export const anyToken = (tokens: readonly string[]): string => anyPhrase(tokens.map(quoted));
 
 export function anyTerm(terms: readonly Term[]): string {
-  const coveredBy = (term: Term, other: Term) =>
-    other !== term &&
-    other.isPrefix &&
-    other.field === term.field &&
-    term.text.startsWith(other.text);
-  const phrases = terms
-    .filter((term) => !terms.some((other) => coveredBy(term, other) && !coveredBy(other, term)))
-    .map(({ text, field, isPrefix }) => `"${wordToken(text, field)}"${isPrefix ? '*' : ''}`);
-  return `(${phrases.join(' OR ')})`;
+  const phrases = new Set<string>();
+  for (const term of terms) for (const phrase of term.phrases) phrases.add(phrase);
+  for (const phrase of phrases) if (phrases.has(`${phrase}*`)) phrases.delete(phrase);
+  return anyPhrase(phrases);
 }

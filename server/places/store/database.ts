@@ -56,3 +56,21 @@ export function* jsonRows<Row>(db: Database, sql: string): Generator<Row> {
     yield JSON.parse((row as [string])[0]) as Row;
   }
 }
+
+const BATCH_ROWS = 20_000;
+
+/**
+ * Prepares an insert that reads its rows from `json_each(?)`, and sends them in batches: a call
+ * into the driver costs more than the insert itself. `flush` sends the last batch.
+ */
+export function batchInsert<Row>(db: Database, sql: string) {
+  const statement = db.prepare(sql);
+  const rows: Row[] = [];
+  const flush = (): void => void statement.run([JSON.stringify(rows.splice(0))]);
+  return {
+    add(row: Row): void {
+      if (rows.push(row) === BATCH_ROWS) flush();
+    },
+    flush,
+  };
+}

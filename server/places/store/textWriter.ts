@@ -1,10 +1,8 @@
 /** Writes the searchable part of an index file. */
-import round from 'lodash/round';
-
 import type { PlaceResult } from '@/core/model/place';
 import { fold } from '@/core/search/fold';
 
-import type { Database } from './database';
+import { batchInsert, type Database } from './database';
 import {
   CELL_SIZES_DEG,
   cellToken,
@@ -35,8 +33,14 @@ export interface TextWriter {
   finish(): void;
 }
 
-/** A town's other names are many, and often some other town's main name. A shop's are few. */
-const OTHER_NAME_COST: Record<Scale, number> = { world: 1, region: 0.3 };
+/**
+ * A shop's other names are few and in use. A town's are many, and often some other town's main
+ * name; the greater the town, the more of them are long out of use.
+ */
+const OTHER_NAME_WEIGHT: Record<Scale, (weight: number) => number> = {
+  world: (weight) => weight - 1 - 0.4 * Math.max(0, weight - 5),
+  region: (weight) => weight - 0.3,
+};
 
 const JOINERS = /['’‘ʼ`.]/g;
 
@@ -46,51 +50,90 @@ const foldings = (name: string): string[] => {
   return joined === name ? [fold(name)] : [fold(name), fold(joined)];
 };
 
+const hundredths = (value: number) => Math.round(value * 100) / 100;
+/** About 10 m, which is all that ranking needs. */
+const coarse = (deg: number) => Math.round(deg * 1e4) / 1e4;
+
+/** Held until every weight is known. A place's documents share what they can. */
+interface Document {
+  name: string;
+  weight: number;
+  isMainName: 0 | 1;
+  of: { placeId: number; lat: number; lon: number; streetId: number; tokens: string };
+}
+
 export function createTextWriter(db: Database, scale: Scale): TextWriter {
-  db.exec(`${TEXT_SCHEMA}
-    CREATE TABLE scratch.documents (weight REAL, json TEXT, tokens TEXT)`);
-  const insertPlace = db.prepare('INSERT INTO places VALUES (?, ?)');
-  const insertDocument = db.prepare('INSERT INTO scratch.documents VALUES (?, ?, ?)');
+  db.exec(TEXT_SCHEMA);
+  // Rows are numbered from 1 in the order that they are added.
+  const inOrder = <Row>(target: string) =>
+    batchInsert<Row>(db, `INSERT INTO ${target} SELECT value FROM json_each(?)`);
+  const places = inOrder<PlaceResult>('places (json)');
+  const documents: Document[] = [];
   const vocabularies: Record<Field, Map<string, number>> = { name: new Map(), context: new Map() };
   let placeId = 0;
 
-  function tokensOf(words: readonly string[], field: Field, weight: number): string {
+  function learn(field: Field, words: readonly string[], weight: number): void {
     const vocabulary = vocabularies[field];
     for (const word of words) {
       if (weight > (vocabulary.get(word) ?? -Infinity)) vocabulary.set(word, weight);
     }
-    return words.map((word) => wordToken(word, field)).join(' ');
   }
 
   return {
     add({ place, weight, spellings = [], otherNames = [], context, streetId = 0 }) {
-      insertPlace.run([++placeId, JSON.stringify(place)]);
-      const cells = CELL_SIZES_DEG[scale].map((sizeDeg) => cellToken(place, sizeDeg)).join(' ');
-      const shared = `${tokensOf(context, 'context', weight)} ${cells}`;
-      const [lat, lon] = [round(place.lat, 4), round(place.lon, 4)];
+      places.add(place);
+      learn('context', context, weight);
+      const tokens = [
+        ...context.map((word) => wordToken(word, 'context')),
+        ...CELL_SIZES_DEG[scale].map((sizeDeg) => cellToken(place, sizeDeg)),
+      ].join(' ');
+      const of = {
+        placeId: ++placeId,
+        lat: coarse(place.lat),
+        lon: coarse(place.lon),
+        streetId,
+        tokens,
+      };
 
-      const mainNames = [place.name, ...spellings].flatMap(foldings);
-      for (const name of new Set([...mainNames, ...otherNames.flatMap(foldings)])) {
-        if (!name) continue;
-        const isMain = mainNames.includes(name);
-        const nameWeight = Math.round((weight - (isMain ? 0 : OTHER_NAME_COST[scale])) * 100) / 100;
-        const row: NameRow = [placeId, nameWeight, lat, lon, name, isMain ? 1 : 0, streetId];
-        const words = name.split(' ');
-        const tokens = `${tokensOf(words, 'name', nameWeight)} ${lengthToken(words.length)} ${shared}`;
-        insertDocument.run([nameWeight, JSON.stringify(row), tokens]);
-      }
+      const seen = new Set(['']);
+      const addNames = (names: readonly string[], nameWeight: number, isMainName: 0 | 1) => {
+        for (const written of names) {
+          for (const name of foldings(written)) {
+            if (seen.has(name)) continue;
+            seen.add(name);
+            documents.push({ name, weight: hundredths(nameWeight), isMainName, of });
+          }
+        }
+      };
+      addNames([place.name, ...spellings], weight, 1);
+      addNames(otherNames, OTHER_NAME_WEIGHT[scale](weight), 0);
       return placeId;
     },
 
     finish() {
-      // Both tables number their rows in the order of the same index, so the numbers agree.
-      db.exec(`
-        CREATE INDEX scratch.by_weight ON documents (weight DESC);
-        INSERT INTO names (json) SELECT json FROM documents ORDER BY weight DESC, rowid;
-        INSERT INTO search (search, rank) VALUES ('hashsize', 67108864);
-        INSERT INTO search (rowid, tokens)
-          SELECT row_number() OVER (ORDER BY weight DESC, rowid), tokens FROM documents;
-        INSERT INTO search (search) VALUES ('optimize');`);
+      places.flush();
+      const names = inOrder<NameRow>('names (json)');
+      const search = batchInsert<[id: number, tokens: string]>(
+        db,
+        'INSERT INTO search (rowid, tokens) SELECT value ->> 0, value ->> 1 FROM json_each(?)',
+      );
+      let rowid = 0;
+      // One merge at the end is quicker than FTS5's many along the way.
+      db.exec(
+        `INSERT INTO search (search, rank) VALUES ('automerge', 0), ('crisismerge', 1000), ('hashsize', ${2 ** 23})`,
+      );
+      for (const { name, weight, isMainName, of } of documents.sort(
+        (a, b) => b.weight - a.weight,
+      )) {
+        const words = name.split(' ');
+        learn('name', words, weight);
+        names.add([of.placeId, weight, of.lat, of.lon, name, isMainName, of.streetId]);
+        search.add([++rowid, `${name} ${lengthToken(words.length)} ${of.tokens}`]);
+      }
+      names.flush();
+      search.flush();
+      db.exec(`INSERT INTO search (search) VALUES ('optimize')`);
+
       const insertVocabulary = db.prepare('INSERT INTO vocabularies VALUES (?, ?)');
       for (const [field, weights] of Object.entries(vocabularies)) {
         insertVocabulary.run([field, Buffer.from(packVocabulary(weights).buffer)]);

@@ -12,6 +12,14 @@ export interface Correction {
   isPrefix: boolean;
 }
 
+export interface Tolerance {
+  maxEdits: number;
+  /** The starts of words count too. */
+  unfinished: boolean;
+  /** Words that only less important places have are skipped. */
+  minWeight: number;
+}
+
 const ROOT = 0;
 const NONE = -1;
 /** Weights are stored in a byte, where 0 means no word. */
@@ -88,15 +96,27 @@ export class Vocabulary {
     return (this.nodes.wordWeights[this.descend(ROOT, word, 0)] ?? 0) / WEIGHT_STEPS;
   }
 
-  hasPrefix(prefix: string): boolean {
-    return this.descend(ROOT, prefix, 0) !== NONE;
+  /** The words that start with `prefix`, unless there are more than `limit`. */
+  completions(prefix: string, limit: number): string[] | undefined {
+    const { firstChild, letters, wordWeights } = this.nodes;
+    const words: string[] = [];
+    const collect = (node: number, path: string): boolean => {
+      if (wordWeights[node] && words.push(path) > limit) return false;
+      for (let child = firstChild[node]!; child < firstChild[node + 1]!; child++) {
+        if (!collect(child, path + String.fromCharCode(letters[child]!))) return false;
+      }
+      return true;
+    };
+    const start = this.descend(ROOT, prefix, 0);
+    return start === NONE || collect(start, prefix) ? words : undefined;
   }
 
   /**
    * The words that 1 to `maxEdits` slips turn into `typed`: a letter dropped, added, mistaken or
-   * swapped with its neighbour. With `unfinished`, the starts of words count too.
+   * swapped with its neighbour.
    */
-  corrections(typed: string, maxEdits: number, unfinished: boolean): Correction[] {
+  corrections(typed: string, { maxEdits, unfinished, minWeight }: Tolerance): Correction[] {
+    const minSteps = minWeight * WEIGHT_STEPS;
     const { firstChild, letters, wordWeights, bestWeights } = this.nodes;
     const found = new Map<string, Correction>();
     const path: number[] = [];
@@ -107,7 +127,7 @@ export class Vocabulary {
       const word = String.fromCharCode(...path.slice(0, depth)) + typed.slice(at);
       if (word === typed || (found.get(word)?.edits ?? Infinity) <= edits) return;
       const weight = (isPrefix ? bestWeights : wordWeights)[node]! / WEIGHT_STEPS;
-      found.set(word, { word, edits, weight, isPrefix });
+      if (weight >= minWeight) found.set(word, { word, edits, weight, isPrefix });
     };
 
     /** `node` spells `path` up to `depth`, which accounts for `typed` up to `at`. */
@@ -127,6 +147,7 @@ export class Vocabulary {
       for (let child = this.seek(node, wanted & 0xff00); child < end; child++) {
         const letter = letters[child]!;
         if (letter > (wanted | 0xff)) break;
+        if (bestWeights[child]! < minSteps) continue;
         path[depth] = letter;
         walk(child, depth + 1, at, edits + 1);
         if (!hasMore) continue;

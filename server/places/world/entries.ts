@@ -1,5 +1,7 @@
 /** Turns the world's data sets into index entries, and decides how well known each place is. */
+import clamp from 'lodash/clamp';
 import groupBy from 'lodash/groupBy';
+import memoize from 'lodash/memoize';
 import sumBy from 'lodash/sumBy';
 
 import { boundsOf, centerOf, contains } from '@/core/geo/bounds';
@@ -8,6 +10,7 @@ import type { PlaceKind } from '@/core/model/place';
 import { fold, foldedWords } from '@/core/search/fold';
 import { addressLine } from '@/server/places/addressLine';
 import { boundsAround, roundedBounds, roundedPoint } from '@/server/places/extent';
+import { TOP_WEIGHT, TOWN_WEIGHT } from '@/server/places/search/costs';
 import type { Entry } from '@/server/places/store/textWriter';
 
 import { homelandBounds, otherNamesOf, readPackageJson } from './countries';
@@ -34,7 +37,7 @@ const MIN_POPULATION = 300;
 const ROLE_WEIGHTS = { capital: 0.6, stateCapital: 0.15, town: 0, district: -0.4 };
 /** A country comes before its capital of the same name; a state comes after such a city. */
 const COUNTRY_WEIGHT = 0.7;
-const STATE_WEIGHT = -1.2;
+const STATE_WEIGHT = -1.4;
 const LANDMARK_WEIGHTS_BY_TIER = [6.5, 5.4, 4.6];
 const AIRPORT_WEIGHTS = { large: 5.3, scheduled: 4, other: 3 };
 /** A landmark further than this from its town isn't said to be in it. */
@@ -65,16 +68,17 @@ function* townEntries({ towns, stateAreas, countryAreas }: Gazetteer): Generator
   const airportCodes = new Set(readAirports().map((airport) => airport.iata_code));
   // GeoNames also lists airport codes, and machine romanisations in lower case that nobody types.
   const isName = (name: string) => !airportCodes.has(name) && !/^[a-z]/.test(name);
+  const withinState = memoize((code: string) =>
+    within(stateAreas.get(code), countryAreas.get(code.slice(0, 2))),
+  );
   for (const town of towns) {
     const { name, lat, lon } = town;
-    const state = stateAreas.get(town.stateCode);
-    const country = countryAreas.get(town.countryCode);
-    const { address } = within(state?.name === name ? undefined : state, country);
+    const { address, context } = withinState(town.stateCode);
     yield {
       place: { placeRef: `town/${town.geonameId}`, name, address, kind: townKind(town), lat, lon },
       weight: townWeight(town),
       otherNames: town.otherNames.split(',').filter(isName),
-      context: within(state, country).context,
+      context,
     };
   }
 }
@@ -96,7 +100,7 @@ function* countryEntries({ towns, countries }: Gazetteer): Generator<Entry> {
         bounds: bounds && roundedBounds(bounds),
       },
       // Even the smallest country is better known than a town.
-      weight: Math.max(weight, 5.5),
+      weight: clamp(weight, TOWN_WEIGHT, TOP_WEIGHT + 0.3),
       otherNames: otherNamesOf(country),
       context: [],
     };

@@ -4,7 +4,7 @@ import minBy from 'lodash/minBy';
 import { distanceM, type LatLon } from '@/core/geo/point';
 import { addressLine } from '@/server/places/addressLine';
 import { boundsAround } from '@/server/places/extent';
-import { type Database, jsonQuery } from '@/server/places/store/database';
+import { batchInsert, type Database, jsonQuery } from '@/server/places/store/database';
 
 import type { Gazetteer } from './gazetteer';
 
@@ -15,17 +15,15 @@ const REACHES_M = [15_000, 100_000];
 
 export function writeTownPoints(db: Database, { towns, countryAreas }: Gazetteer): void {
   db.exec('CREATE TABLE towns (lat REAL, lon REAL, json TEXT)');
-  const insert = db.prepare('INSERT INTO towns VALUES (?, ?, ?)');
+  const rows = batchInsert<TownRow>(
+    db,
+    'INSERT INTO towns SELECT value ->> 0, value ->> 1, value FROM json_each(?)',
+  );
   for (const { name, lat, lon, population, countryCode, role } of towns) {
     if (role === 'district') continue;
-    const row: TownRow = [
-      lat,
-      lon,
-      population,
-      addressLine(name, countryAreas.get(countryCode)?.name),
-    ];
-    insert.run([lat, lon, JSON.stringify(row)]);
+    rows.add([lat, lon, population, addressLine(name, countryAreas.get(countryCode)?.name)]);
   }
+  rows.flush();
   db.exec('CREATE INDEX towns_by_position ON towns (lat, lon)');
 }
 
