@@ -6,13 +6,17 @@ import { onForegroundChange } from '@/services/foreground';
 import { createSensorSwitch } from '@/services/sensorSwitch';
 
 import { createPositionDevice } from './positionDevice';
-import type { LocationAccess, LocationSource, WatchPurpose } from './types';
+import {
+  MEASURE_TIMEOUT_MS,
+  type LocationAccess,
+  type LocationSource,
+  type WatchPurpose,
+} from './types';
 
 /** A fix this young is handed out without asking the device. */
 const FRESH_MS = 10_000;
 /** When the device finds nothing in time, a fix this young is better than none. */
 const USABLE_MS = 5 * 60_000;
-const MEASURE_TIMEOUT_MS = 8000;
 const RESUBSCRIBE_MS = 3000;
 
 /** Lets callers share a run that is under way. */
@@ -31,7 +35,7 @@ export async function createLocationSource(): Promise<LocationSource> {
   const isGranted = () => store.getState().access === 'granted';
   let inForeground = true;
   let asked = false;
-  /** The watch has reported, so the stored fix is current: a still device may send no more. */
+  /** The watch has reported, so an older fix still holds: a still device may send no more. */
   let live = false;
   let resubscribeTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -65,9 +69,10 @@ export async function createLocationSource(): Promise<LocationSource> {
 
   /** A one-off answer may have been overtaken by the watch. */
   function takeFix(fix: Fix | null): boolean {
-    const newer = fix && fix.timeMs >= (store.getState().fix?.timeMs ?? 0);
-    if (newer && isGranted()) store.setState({ fix });
-    return fix !== null;
+    if (!fix) return false;
+    const overtaken = live && fix.timeMs < (store.getState().fix?.timeMs ?? 0);
+    if (!overtaken && isGranted()) store.setState({ fix });
+    return true;
   }
 
   async function updateAccess(answer: Promise<LocationAccess>) {
@@ -103,7 +108,7 @@ export async function createLocationSource(): Promise<LocationSource> {
 
   function fixWithin(maxAgeMs: number): Fix | null {
     const { fix } = store.getState();
-    return fix && (live || Date.now() - fix.timeMs <= maxAgeMs) ? fix : null;
+    return fix && Math.abs(Date.now() - fix.timeMs) <= (live ? USABLE_MS : maxAgeMs) ? fix : null;
   }
 
   const takeCached = (maxAgeMs: number) => device.readCached(maxAgeMs).then(takeFix, () => false);

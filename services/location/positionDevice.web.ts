@@ -1,7 +1,7 @@
 /** On the browser's own API, since expo-location's web watch mixes up its ids and loses updates. */
 import { toFix } from '@/core/sensors/positionReport';
 
-import type { LocationAccess, PositionDevice } from './types';
+import { MEASURE_TIMEOUT_MS, type LocationAccess, type PositionDevice } from './types';
 
 const PERMISSION_DENIED = 1;
 
@@ -11,6 +11,7 @@ const fixOf = ({ coords }: GeolocationPosition) => toFix(coords, Date.now());
 export function createPositionDevice(): PositionDevice {
   // Safari goes on saying "prompt" after an answer, as every browser does after a dismissal.
   let lastAnswer: LocationAccess = 'unasked';
+  let restartWatch: (() => void) | undefined;
   const queryPermission = async () => navigator.permissions.query({ name: 'geolocation' });
   // Held here, or Firefox would collect it along with its listener.
   const permission = queryPermission().catch(() => null);
@@ -45,24 +46,35 @@ export function createPositionDevice(): PositionDevice {
       ),
     readCached: () => Promise.resolve(null),
     measure: () =>
-      new Promise((resolve) =>
+      new Promise((resolve) => {
+        // Under a watch, Chromium answers only once the position changes. A new watch reports at once.
+        if (restartWatch) return restartWatch();
         navigator.geolocation.getCurrentPosition(
           (position) => resolve(fixOf(position)),
           (error) => {
             noteRefusal(error);
             resolve(null);
           },
-          { enableHighAccuracy: true },
-        ),
-      ),
+          { enableHighAccuracy: true, timeout: MEASURE_TIMEOUT_MS },
+        );
+      }),
     watch(_purpose, onFix, onEnd) {
-      const id = navigator.geolocation.watchPosition(
-        (position) => onFix(fixOf(position)),
-        // A browser's watch outlives every error but a refusal.
-        (error) => noteRefusal(error) && onEnd(),
-        { enableHighAccuracy: true },
-      );
-      return Promise.resolve(() => navigator.geolocation.clearWatch(id));
+      const start = () =>
+        navigator.geolocation.watchPosition(
+          (position) => onFix(fixOf(position)),
+          // A browser's watch outlives every error but a refusal.
+          (error) => noteRefusal(error) && onEnd(),
+          { enableHighAccuracy: true },
+        );
+      let id = start();
+      restartWatch = () => {
+        navigator.geolocation.clearWatch(id);
+        id = start();
+      };
+      return Promise.resolve(() => {
+        restartWatch = undefined;
+        navigator.geolocation.clearWatch(id);
+      });
     },
     openSettings: () => Promise.resolve(false),
   };

@@ -22,6 +22,8 @@ export interface LocationSource {
   openSettings(): Promise<boolean>;
 }
 
+export const MEASURE_TIMEOUT_MS = 8000;
+
 /** What the location source needs from a phone or a browser. */
 export interface PositionDevice {
   readAccess(): Promise<LocationAccess>;
@@ -30,7 +32,7 @@ export interface PositionDevice {
   onAccessChange(listener: () => void): void;
   /** A position that the system already has, if it is recent enough. */
   readCached(maxAgeMs: number): Promise<Fix | null>;
-  /** May never settle. */
+  /** May never settle, and may answer through a running watch instead. */
   measure(): Promise<Fix | null>;
   /** After `onEnd`, no more fixes come. */
   watch(
