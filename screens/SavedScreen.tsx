@@ -1,11 +1,12 @@
-import capitalize from 'lodash/capitalize';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { MODE_LOOKS } from '@/components/route/modeLooks';
 import { EditPlaceDialog } from '@/components/saved/EditPlaceDialog';
 import { SavedList } from '@/components/saved/SavedList';
 import { SavedRow } from '@/components/saved/SavedRow';
 import { UndoBars } from '@/components/saved/UndoBars';
+import { placeOfSaved } from '@/components/search/localMatches';
 import { Segments } from '@/components/settings/Segments';
 import { Page } from '@/components/ui/Page';
 import { useServices } from '@/contexts/ServicesContext';
@@ -34,7 +35,7 @@ export function SavedScreen() {
       iconColor={pinColors[place.colour]}
       title={place.name}
       subtitle={place.note || place.address || formatCoordinates(place, 4)}
-      onPress={() => showPlace(place)}
+      onPress={() => showPlace(placeOfSaved(place))}
       onEdit={() => setEditing(place)}
       onDelete={() => remove(places, place)}
     />
@@ -42,10 +43,10 @@ export function SavedScreen() {
 
   const tripRow = (trip: SavedTrip) => (
     <SavedRow
-      icon="directions"
+      icon={MODE_LOOKS[trip.mode].icon}
       title={trip.name}
       subtitle={[
-        capitalize(trip.mode),
+        MODE_LOOKS[trip.mode].label,
         formatDuration(trip.durationS),
         formatDistance(trip.distanceM, units),
       ].join(' · ')}
@@ -56,7 +57,13 @@ export function SavedScreen() {
 
   return (
     <Page title="Saved">
-      <Segments options={SEGMENTS} value={segment} onChange={setSegment} style={styles.segments} />
+      <Segments
+        label="Showing"
+        options={SEGMENTS}
+        value={segment}
+        onChange={setSegment}
+        style={styles.segments}
+      />
       {segment === 'places' && (
         <SavedList
           list={places}

@@ -43,5 +43,5 @@ function Instruments() {
 }
 
 const styles = StyleSheet.create({
-  content: { padding: space.l, paddingTop: 0, gap: space.m },
+  content: { padding: space.l, paddingTop: space.s, gap: space.l },
 });

@@ -48,8 +48,8 @@ function Banner(props: Props & { text: string }) {
           onCancel={() => setExplaining(false)}
         >
           <Text>
-            A web page can’t open your browser’s settings. Select the icon beside the address, allow
-            Location for this site, then try again.
+            A web page can&apos;t open your browser&apos;s settings. Select the icon beside the
+            address, allow Location for this site, then try again.
           </Text>
         </Dialog>
       )}

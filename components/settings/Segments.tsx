@@ -1,10 +1,11 @@
 import capitalize from 'lodash/capitalize';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { SegmentedButtons } from 'react-native-paper';
 
 import { space } from '@/style/tokens';
 
 interface Props<Value> {
+  label: string;
   options: readonly Value[];
   value: Value;
   onChange: (value: Value) => void;
@@ -12,18 +13,22 @@ interface Props<Value> {
 }
 
 /** A choice between a few words. */
-export function Segments<Value extends string>({ options, value, onChange, style }: Props<Value>) {
+export function Segments<Value extends string>(props: Props<Value>) {
+  const { label, options, value, onChange, style } = props;
   return (
-    <SegmentedButtons
-      value={value}
-      onValueChange={onChange}
-      buttons={options.map((option) => ({
-        value: option,
-        label: capitalize(option),
-        labelStyle: styles.label,
-      }))}
-      style={style}
-    />
+    // The group names the choice, since Paper doesn't tell a browser which segment is on.
+    <View role="group" aria-label={`${label}: ${value}`} style={style}>
+      {' '}
+      <SegmentedButtons
+        value={value}
+        onValueChange={onChange}
+        buttons={options.map((option) => ({
+          value: option,
+          label: capitalize(option),
+          labelStyle: styles.label,
+        }))}
+      />
+    </View>
   );
 }
 

@@ -7,6 +7,11 @@ import { Segments } from './Segments';
 export function UnitsSwitch() {
   const { settings } = useServices().storage;
   return (
-    <Segments options={UNITS} value={useUnits()} onChange={(units) => settings.update({ units })} />
+    <Segments
+      label="Units"
+      options={UNITS}
+      value={useUnits()}
+      onChange={(units) => settings.update({ units })}
+    />
   );
 }

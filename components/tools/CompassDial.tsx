@@ -69,6 +69,6 @@ const Card = memo(function Card() {
 });
 
 const styles = StyleSheet.create({
-  dial: { width: '80%', maxWidth: 300, aspectRatio: 1, alignSelf: 'center', overflow: 'hidden' },
+  dial: { width: '85%', maxWidth: 320, aspectRatio: 1, alignSelf: 'center', overflow: 'hidden' },
   faint: { opacity: 0.35 },
 });
