@@ -40,10 +40,16 @@ const node = {
   modulePathIgnorePatterns,
 };
 
+// The bottom sheet's worklets need Babel too.
+const phoneIgnores = require('jest-expo/jest-preset').transformIgnorePatterns.map((pattern) =>
+  pattern.replace('(?!(', '(?!(@gorhom|'),
+);
+
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/{screens,components,hooks,contexts,services}/**/*.test.{ts,tsx}'],
+  transformIgnorePatterns: phoneIgnores,
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['<rootDir>/testing/seed.ts'],
   setupFilesAfterEnv: ['<rootDir>/testing/phoneSetup.ts'],
