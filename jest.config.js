@@ -10,10 +10,14 @@ const ES_MODULES = [
   'content-disposition',
   'd3-[a-z]+',
   'internmap',
+  'kdbush',
   'osm-pbf-parser-node',
   'p-queue',
   'p-timeout',
   'pbf',
+  'polylabel',
+  'robust-predicates',
+  'tinyqueue',
 ];
 
 const node = {
@@ -40,16 +44,10 @@ const node = {
   modulePathIgnorePatterns,
 };
 
-// The bottom sheet's worklets need Babel too.
-const phoneIgnores = require('jest-expo/jest-preset').transformIgnorePatterns.map((pattern) =>
-  pattern.replace('(?!(', '(?!(@gorhom|'),
-);
-
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/{screens,components,hooks,contexts,services}/**/*.test.{ts,tsx}'],
-  transformIgnorePatterns: phoneIgnores,
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['<rootDir>/testing/seed.ts'],
   setupFilesAfterEnv: ['<rootDir>/testing/phoneSetup.ts'],

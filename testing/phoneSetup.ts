@@ -11,6 +11,10 @@ jest.mock(
 );
 jest.mock('react-native-webview', () => jest.requireActual('./webView'));
 jest.mock('react-native-maps', () => jest.requireActual('./googleMap'));
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
 jest.mock('expo-font', () => ({
   useFonts: () => [true, null],
   isLoaded: () => true,
