@@ -61,14 +61,8 @@ export function MapScreen() {
                 <CompassChip />
                 <GlobeButton />
               </View>
-              <View
-                style={[layout.fill, styles.column, choosingLayer ? styles.right : styles.centre]}
-              >
-                {choosingLayer ? (
-                  <LayerMenu onClose={() => setChoosingLayer(false)} />
-                ) : (
-                  <CoverageNotice />
-                )}
+              <View style={styles.menu}>
+                {choosingLayer && <LayerMenu onClose={() => setChoosingLayer(false)} />}
               </View>
               <AppearanceButtons
                 choosingLayer={choosingLayer}
@@ -78,12 +72,11 @@ export function MapScreen() {
           )}
           <View style={[styles.column, styles.bottom, { bottom: sheetPx + CREDITS_PX }]}>
             <View style={styles.row}>
-              {hasSheet ? <View /> : <RegionOffer />}
-              {roomPx >= APPEARANCE_PX + ZOOM_PX + (hasSheet ? CREDITS_PX : 0) && (
-                <View style={styles.zoom}>
-                  <ZoomButtons />
-                </View>
-              )}
+              <View style={styles.offers}>
+                {!hasSheet && <RegionOffer />}
+                {roomPx >= APPEARANCE_PX + ZOOM_PX && <CoverageNotice />}
+              </View>
+              {roomPx >= APPEARANCE_PX + ZOOM_PX + (hasSheet ? CREDITS_PX : 0) && <ZoomButtons />}
             </View>
             {!hasSheet && (
               <View style={[styles.row, styles.bottomRow]}>
@@ -111,9 +104,8 @@ const styles = StyleSheet.create({
   },
   // The layer menu opens over the controls below it.
   top: { alignItems: 'flex-start', zIndex: 1 },
-  centre: { alignItems: 'center' },
-  right: { alignItems: 'flex-end' },
+  menu: { flex: 1, alignItems: 'flex-end', pointerEvents: 'box-none' },
+  offers: { flexShrink: 1, maxWidth: size.panelWidth, pointerEvents: 'box-none' },
   bottom: { position: 'absolute', left: 0, right: 0 },
-  zoom: { marginLeft: 'auto' },
   bottomRow: { alignItems: 'center' },
 });

@@ -1,3 +1,4 @@
+import capitalize from 'lodash/capitalize';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -12,11 +13,11 @@ import { useMapTap } from '@/hooks/useMapScene';
 import { layout } from '@/style/theme';
 import { colors, radius, size, space } from '@/style/tokens';
 
-const LOOKS: Record<MapLayer, { name: string; icon: IconName }> = {
-  standard: { name: 'Standard', icon: 'map' },
-  satellite: { name: 'Satellite', icon: 'satellite-alt' },
-  hybrid: { name: 'Hybrid', icon: 'satellite' },
-  terrain: { name: 'Terrain', icon: 'terrain' },
+const ICONS: Record<MapLayer, IconName> = {
+  standard: 'map',
+  satellite: 'satellite-alt',
+  hybrid: 'satellite',
+  terrain: 'terrain',
 };
 
 export function LayerMenu({ onClose }: { onClose: () => void }) {
@@ -28,7 +29,7 @@ export function LayerMenu({ onClose }: { onClose: () => void }) {
   return (
     <View role="radiogroup" aria-label="Map layer" style={[styles.menu, TONES.floating.ground]}>
       {MAP_LAYERS.map((layer) => {
-        const { name, icon } = LOOKS[layer];
+        const name = capitalize(layer);
         const chosen = layer === current;
         const color = chosen ? colors.accent : colors.text;
         return (
@@ -43,7 +44,7 @@ export function LayerMenu({ onClose }: { onClose: () => void }) {
               onClose();
             }}
           >
-            <Icon name={icon} size={size.rowIcon} color={color} />
+            <Icon name={ICONS[layer]} size={size.rowIcon} color={color} />
             <Text variant="bodyMedium" color={color} style={styles.name}>
               {name}
             </Text>

@@ -11,6 +11,8 @@ export const MAX_PITCH_DEG = 60;
 
 /** Further out than this, the earth's curve shows and the map is no longer tilted. */
 export const GLOBE_ZOOM = 5;
+/** From here in, both engines draw the flat map. */
+export const FLAT_ZOOM = 8;
 const FULL_TILT_ZOOM = 10;
 
 /** The whole globe spans this much of the free space, which leaves room for its atmosphere. */

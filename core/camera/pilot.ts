@@ -9,7 +9,7 @@ import isEqual from 'lodash/isEqual';
 import { NO_INSETS, type Camera, type Insets, type Size } from './camera';
 import type { CameraCommand, CameraEvent, Motion } from './engine';
 import { blend, EASE_MS, easeOut, planFlight, planStraight, type Path } from './flight';
-import { constrain, GLOBE_ZOOM } from './limits';
+import { constrain, FLAT_ZOOM, GLOBE_ZOOM } from './limits';
 import { repad } from './projection';
 
 export interface Cockpit {
@@ -114,10 +114,10 @@ export function createPilot(cockpit: Cockpit) {
       waiting = null;
       start(to, motion);
     } else if (!isEqual(padding, wantedPadding)) {
-      // A flat picture can stay still under a new padding; the globe slides to the new middle.
-      const isFlat = camera.zoom >= GLOBE_ZOOM;
-      const to = isFlat ? repad(camera, padding, wantedPadding, cockpit.size()) : camera;
-      if (isFlat && camera.pitchDeg === 0) land(to);
+      // The globe slides to the new middle. A map stays put, but for its curve or its perspective.
+      const isGlobe = camera.zoom < GLOBE_ZOOM;
+      const to = isGlobe ? camera : repad(camera, padding, wantedPadding, cockpit.size());
+      if (camera.zoom >= FLAT_ZOOM && camera.pitchDeg === 0) land(to);
       else start(to, { style: 'ease' });
     } else {
       cockpit.emit({ type: 'rested', id, camera });

@@ -1,8 +1,9 @@
 /** Between places and points on the screen, on the flat map (Web Mercator) and on the globe. */
 import clamp from 'lodash/clamp';
 
-import { toDegrees, toRadians, wrap180 } from '@/core/geo/angles';
+import { toRadians, wrap180 } from '@/core/geo/angles';
 import { bearingDeg, distanceM, EARTH_RADIUS_M, type LatLon } from '@/core/geo/point';
+import { latAtMercatorY, mercatorY } from '@/core/map/mercator';
 
 import type { Camera, Insets, Size } from './camera';
 
@@ -23,17 +24,16 @@ export const eyeDistancePx = ({ height }: Size): number => 1.5 * height;
 export const globeRadiusPx = (zoom: number, lat: number): number =>
   worldSizePx(zoom) / (2 * Math.PI * Math.cos(toRadians(lat)));
 
-const mercatorY = (lat: number): number =>
-  -Math.asinh(Math.tan(toRadians(clamp(lat, -MAX_LAT, MAX_LAT)))) / (2 * Math.PI);
+const worldY = (lat: number): number => mercatorY(clamp(lat, -MAX_LAT, MAX_LAT));
 
 /** From one place to another in widths of the world, the short way round. */
 export const worldOffset = (from: LatLon, to: LatLon): Offset => ({
   x: wrap180(to.lon - from.lon) / 360,
-  y: mercatorY(to.lat) - mercatorY(from.lat),
+  y: worldY(to.lat) - worldY(from.lat),
 });
 
 export const addWorldOffset = (from: LatLon, { x, y }: Offset): LatLon => ({
-  lat: toDegrees(Math.atan(Math.sinh(-2 * Math.PI * (mercatorY(from.lat) + y)))),
+  lat: latAtMercatorY(worldY(from.lat) + y),
   lon: wrap180(from.lon + 360 * x),
 });
 

@@ -1,10 +1,10 @@
 /** Remembers the view between launches, and keeps it in the browser's address. */
 import debounce from 'lodash/debounce';
-import { AppState } from 'react-native';
 import { z } from 'zod';
 
 import type { Camera } from '@/core/camera/camera';
 import { latLonSchema } from '@/core/model/point';
+import { onForegroundChange } from '@/services/foreground';
 import type { Storage } from '@/services/storage/types';
 import type { Store } from '@/services/store';
 
@@ -37,7 +37,7 @@ export async function openLastView(storage: Storage) {
         { maxWait: LONGEST_WAIT_MS },
       );
       view.subscribe(save);
-      AppState.addEventListener('change', () => save.flush());
+      onForegroundChange(() => save.flush());
     },
   };
 }

@@ -2,25 +2,13 @@
 import clamp from 'lodash/clamp';
 import { LngLat, type Map as MapLibreMap } from 'maplibre-gl';
 
-import type { Camera } from '@/core/camera/camera';
 import type { CameraCommand, CameraEvent } from '@/core/camera/engine';
 import { MAX_PITCH_DEG, MAX_ZOOM, maxPitchDeg, minZoom } from '@/core/camera/limits';
 import { createPilot, type Pilot } from '@/core/camera/pilot';
 import { MAX_LAT } from '@/core/camera/projection';
-import { wrap180, wrap360 } from '@/core/geo/angles';
 
-/** MapLibre's tiles are twice as wide as Google's, so its zoom is one less. */
-const ZOOM_OFFSET = 1;
-
-function readCamera(map: MapLibreMap): Camera {
-  const { lat, lng } = map.getCenter();
-  return {
-    center: { lat, lon: wrap180(lng) },
-    zoom: map.getZoom() + ZOOM_OFFSET,
-    bearingDeg: wrap360(map.getBearing()),
-    pitchDeg: map.getPitch(),
-  };
-}
+import { readCamera, toMapLibre, ZOOM_OFFSET } from './mapLibreCamera';
+import { watchPolarDrag } from './polarDrag';
 
 function reportFingers(map: MapLibreMap, pilot: Pilot) {
   const surface = map.getCanvasContainer();
@@ -40,16 +28,22 @@ export function attachCamera(
 ): (command: CameraCommand) => void {
   const container = map.getContainer();
   const size = () => ({ width: container.clientWidth || 1, height: container.clientHeight || 1 });
+  const polarDrag = watchPolarDrag(map);
   let byHand = false;
+
+  function endGesture() {
+    byHand = false;
+    polarDrag.end();
+  }
 
   const pilot = createPilot({
     size,
     emit,
     nowMs: () => performance.now(),
     requestFrame: (step) => requestAnimationFrame(step),
-    draw({ center, zoom, bearingDeg: bearing, pitchDeg: pitch }, padding) {
-      byHand = false;
-      map.jumpTo({ center, zoom: zoom - ZOOM_OFFSET, bearing, pitch, padding });
+    draw(camera, padding) {
+      endGesture();
+      map.jumpTo({ ...toMapLibre(camera), padding });
       map.getCanvas().style.opacity = '1';
     },
   });
@@ -62,9 +56,12 @@ export function attachCamera(
     const floor = minZoom(center.lat, { ...size(), padding: pilot.padding() });
     return { center, zoom: clamp(zoom + ZOOM_OFFSET, floor, MAX_ZOOM) - ZOOM_OFFSET };
   });
-  map.setTransformCameraUpdate(({ zoom, pitch }) => ({
-    pitch: Math.min(pitch, maxPitchDeg(zoom + ZOOM_OFFSET)),
-  }));
+  map.setTransformCameraUpdate(({ zoom, pitch }) => {
+    const rolled = polarDrag.camera();
+    return rolled
+      ? toMapLibre(rolled)
+      : { pitch: Math.min(pitch, maxPitchDeg(zoom + ZOOM_OFFSET)) };
+  });
 
   reportFingers(map, pilot);
   map.on('movestart', ({ originalEvent }) => {
@@ -77,7 +74,7 @@ export function attachCamera(
   map.on('moveend', () =>
     queueMicrotask(() => {
       if (!byHand || map.isMoving()) return;
-      byHand = false;
+      endGesture();
       pilot.handRested();
     }),
   );
@@ -87,6 +84,7 @@ export function attachCamera(
     if (command.type === 'move' && byHand && !pilot.isHeld()) {
       byHand = false;
       map.stop();
+      endGesture();
     }
     pilot.obey(command);
   };
