@@ -18,6 +18,8 @@ export interface Guess {
   cost: number;
   /** The furthest that this guess has been, to notice going back. */
   furthestM: number;
+  /** How much of the way back from there was really travelled, rather than skipped by the guess. */
+  backM: number;
   /** From the fix to this place on the route. */
   gapM: number;
   /** The cosine between our course and the route's; 0 without a course. */
@@ -42,6 +44,7 @@ export const guessAt = (alongM: number): Guess => ({
   varianceM2: SLIP_M ** 2,
   cost: 0,
   furthestM: alongM,
+  backM: 0,
   gapM: 0,
   alignment: 0,
 });
@@ -69,6 +72,7 @@ function scorer(motion: Motion, limits: ModeThresholds) {
       varianceM2: gain * fixVarianceM2,
       cost: expected.cost + misfit / 2 - courseWeight * alignment,
       furthestM: alignment < 0 ? expected.furthestM : Math.max(expected.furthestM, alongM),
+      backM: Math.min(expected.backM, Math.max(0, expected.furthestM - alongM)),
       gapM: Math.sqrt(gapM2),
       alignment,
     };
@@ -132,8 +136,9 @@ export function advanceGuesses(
   const branches: Guess[] = [];
   guesses.forEach((guess, rank) => {
     const varianceM2 = guess.varianceM2 + travel.varianceM2;
-    const carried = { ...guess, alongM: guess.alongM + travel.expectedM, varianceM2 };
-    const slipped = { ...guess, varianceM2: varianceM2 + slipVarianceM2, cost: SLIP_COST };
+    const backM = guess.backM + travel.expectedM;
+    const carried = { ...guess, backM, alongM: guess.alongM + travel.expectedM, varianceM2 };
+    const slipped = { ...guess, backM, varianceM2: varianceM2 + slipVarianceM2, cost: SLIP_COST };
     for (const segment of segments) {
       if (segment.toM < guess.alongM - behindM || segment.fromM > guess.alongM + aheadM) continue;
       branches.push(score(carried, segment));

@@ -34,7 +34,7 @@ export interface Ground {
 }
 
 /** Smaller corrections than this aren't worth moving the marker backwards, or while standing. */
-const JITTER_M = 12;
+const JITTER_M = 8;
 /** Cosine of 120°: anything but clearly the wrong way. */
 const NOT_OPPOSED = -0.5;
 
@@ -46,9 +46,8 @@ export const startTracking = (filter: FixFilter, alongM: number): Tracking => ({
 });
 
 /** The straight distance is the sharper test, since a guess lags when we turn round. */
-function wentBack(line: Line, { alongM, furthestM }: Guess, motion: Motion): boolean {
-  const backM = furthestM - alongM;
-  if (backM <= RULES.offRouteM / 2) return false;
+function wentBack(line: Line, { alongM, furthestM, backM }: Guess, motion: Motion): boolean {
+  if (furthestM - alongM <= RULES.offRouteM / 2) return false;
   return backM > RULES.offRouteM || distanceM(motion, pointAt(line, furthestM)) > RULES.offRouteM;
 }
 
@@ -82,7 +81,8 @@ export function trackFix(tracking: Tracking, fix: Fix, ground: Ground): Tracking
 
   let guesses = verdict === 'jump' ? search(NOT_OPPOSED) : [];
   if (guesses.length === 0) {
-    const movedM = before && verdict === 'steady' ? distanceM(before, now) : 0;
+    const lastSeen = before ?? pointAt(line, tracking.alongM);
+    const movedM = verdict === 'steady' ? distanceM(lastSeen, now) : 0;
     guesses = advanceGuesses(
       line,
       tracking.guesses,

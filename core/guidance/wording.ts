@@ -7,12 +7,13 @@ import type { Arrived } from './state';
 
 const UNIT_NAMES: Record<string, string> = { m: 'metre', km: 'kilometre', ft: 'feet', mi: 'mile' };
 
-/** In round numbers of metres or feet: `nearStep` below 100, and `farStep` from there on. */
+/** In round metres or feet: `nearStep` below 100, then `farStep`. Larger units are round already. */
 function roundedDistance(distanceM: number, units: Units, nearStep: number, farStep: number) {
   const unitM = units === 'imperial' ? METRES_PER_FOOT : 1;
   const amount = distanceM / unitM;
   const step = amount < 100 ? nearStep : farStep;
-  return formatDistance(Math.round(amount / step) * step * unitM, units);
+  const roundedM = amount < 1000 ? Math.round(amount / step) * step * unitM : distanceM;
+  return formatDistance(roundedM, units);
 }
 
 /** A distance that changes as we move, and has to be read at a glance. */

@@ -51,7 +51,7 @@ export function sentenceOf(
   leg: { legIndex: number; legCount: number },
 ): string {
   const boarded = boardedAt(step, previous);
-  const sentence = instructions.compile(
+  const compiled = instructions.compile(
     'en',
     { ...withFirstName(step), maneuver: wordable(step), mode: boarded && 'ferry' },
     {
@@ -61,6 +61,7 @@ export function sentenceOf(
         token === 'exit_number' && !value ? `${step.maneuver.exit}th` : value,
     },
   );
+  const sentence = compiled.replace(/^(Turn|Continue) slight /, '$1 slightly ');
   if (boarded) return sentence.replace('ferry', boarded);
   // Steps are read before they are reached.
   if (step.maneuver.type === 'arrive') return sentence.replace('You have arrived', 'Arrive');
