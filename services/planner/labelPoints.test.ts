@@ -1,0 +1,40 @@
+import fc from 'fast-check';
+
+import { distanceM, movePoint } from '@/core/geo/point';
+import { measureLine, pointAt } from '@/core/route/line';
+
+import { labelPoints } from './labelPoints';
+
+const at = (eastM, northM) => movePoint(movePoint({ lat: 45, lon: 7 }, 90, eastM), 0, northM);
+
+/** 10 km east, leaving the main road for 2 km from `fromM`. */
+const detour = (fromM, asideM) =>
+  measureLine([
+    at(0, 0),
+    at(fromM, 0),
+    at(fromM + 1000, asideM),
+    at(fromM + 2000, 0),
+    at(10_000, 0),
+  ]);
+
+it('puts the label of a lone route half way', () => {
+  const line = detour(1000, 0);
+  expect(labelPoints([line])).toEqual([pointAt(line, line.lengthM / 2)]);
+});
+
+it('puts each label where its route differs, and apart from the other', () => {
+  fc.assert(
+    fc.property(
+      fc.integer({ min: 1000, max: 7000 }),
+      fc.integer({ min: 300, max: 2000 }),
+      (fromM, asideM) => {
+        const labels = labelPoints([detour(fromM, 0), detour(fromM, asideM)]);
+        const middle = at(fromM + 1000, 0).lon;
+        const halfWidth = at(1000, 0).lon - at(0, 0).lon;
+        labels.forEach(({ lon }) => expect(Math.abs(lon - middle)).toBeLessThan(halfWidth));
+        expect(distanceM(labels[0], labels[1])).toBeGreaterThan(asideM / 2);
+      },
+    ),
+    { numRuns: 20 },
+  );
+});
