@@ -118,7 +118,11 @@ export function describeTags(tags: Tags, options: DescribeOptions = {}): PlaceDe
   const category = options.category ?? categoriesOf(tags)[0];
   const ownStreet = tags['addr:street'] ?? tags['addr:place'];
   const street = ownStreet
-    ? streetLine(ownStreet, tags['addr:housenumber'], tags['addr:country'] ?? options.countryCode)
+    ? streetLine(
+        ownStreet,
+        tags['addr:housenumber']?.split(/[;,]/)[0],
+        tags['addr:country'] ?? options.countryCode,
+      )
     : options.street;
   const town = tags['addr:city'] ?? options.town;
   const name =

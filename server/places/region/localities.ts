@@ -35,6 +35,9 @@ const DISTRICT_REACH_M: Partial<Record<string, number>> = {
   neighbourhood: 500,
   hamlet: 300,
 };
+/** Where the population is mapped, it says more than the kind: a million people spread 10 km. */
+const METRES_PER_ROOT_PERSON = 10;
+const MIN_REACH_M = 600;
 const MAX_TOWN_REACHES = 6;
 const MAX_DISTRICT_REACHES = 1.5;
 /** In most countries, the level of a municipality. */
@@ -82,7 +85,12 @@ export class Localities {
       this.municipalities.push({ ...named, bounds: boxOf(rings), rings });
     } else if (reachM) {
       const centres = TOWN_REACH_M[place] ? this.towns : this.districts;
-      centres.push({ ...named, ...footprintOf(geometry), reachM });
+      const spreadM = METRES_PER_ROOT_PERSON * Math.sqrt(Number(tags.population));
+      centres.push({
+        ...named,
+        ...footprintOf(geometry),
+        reachM: spreadM > MIN_REACH_M ? spreadM : reachM,
+      });
     }
   }
 

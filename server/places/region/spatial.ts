@@ -5,13 +5,13 @@ import type { NearbyRequest } from '@/core/api/requests';
 import type { Bounds } from '@/core/geo/bounds';
 import { distanceM, type LatLon, METRES_PER_DEGREE } from '@/core/geo/point';
 import { CATEGORIES, MAX_NEARBY_RESULTS, type PlaceResult } from '@/core/model/place';
-import { addressLine } from '@/server/places/addressLine';
+import { addressLine, streetLine } from '@/server/places/addressLine';
 import { boundsAround } from '@/server/places/extent';
 import type { HouseMatch } from '@/server/places/search/findMatches';
 import { type Database, jsonQuery } from '@/server/places/store/database';
 import { metresPerDegreeEast, type Pair } from '@/server/regions/shapes/geometry';
 
-import { houseNumberKey, houseNumberKeys } from './houseNumbers';
+import { leadingDigits, listedNumbers, typedNumber } from './houseNumbers';
 import { closestOnLines } from './shape';
 
 /** Each R*Tree carries its rows' JSON, so a look-up needs no join. */
@@ -28,11 +28,12 @@ export const SPATIAL_SCHEMA = `
 export type RoadRow = [name: string, town: string, lines: Pair[][]];
 export type HouseRow = [
   placeRef: string,
-  number: string,
-  name: string,
+  numbers: string,
+  street: string,
   town: string,
   lat: number,
   lon: number,
+  countryCode: string,
 ];
 
 /** A house further off than this is no longer the address of a point. */
@@ -93,7 +94,8 @@ export function createSpatialReader(db: Database) {
     /** The nearest house, or the nearest street where that is clearly nearer. */
     addressAt(point: LatLon): string | null {
       const houses = housesIn(...boxAround(point, HOUSE_REACH_M), point.lon, point.lat).map(
-        ([[, , name, town, lat, lon], isWithin]) => {
+        ([[, numbers, street, town, lat, lon, countryCode], isWithin]) => {
+          const name = streetLine(street, listedNumbers(numbers)[0], countryCode);
           const awayM = distanceM(point, { lat, lon });
           return {
             name,
@@ -115,13 +117,17 @@ export function createSpatialReader(db: Database) {
     },
 
     house(streetPlaceId: number, numberWords: readonly string[]): HouseMatch | undefined {
-      const wanted = houseNumberKey(numberWords);
-      const houses = housesNumbered(streetPlaceId, parseInt(wanted, 10));
-      const exact = houses.find(([, number]) => houseNumberKeys(number).includes(wanted));
-      const row = exact ?? houses[0];
+      const [digits] = leadingDigits(numberWords[0] ?? '');
+      if (digits === undefined) return undefined;
+      const houses = housesNumbered(streetPlaceId, digits);
+      const row = houses.find(([, numbers]) => typedNumber(numbers, numberWords)) ?? houses[0];
       if (!row) return undefined;
-      const [placeRef, , name, address, lat, lon] = row;
-      return { place: { placeRef, name, address, kind: 'address', lat, lon }, isExact: !!exact };
+      const [placeRef, numbers, street, address, lat, lon, countryCode] = row;
+      const typed = typedNumber(numbers, numberWords);
+      const number =
+        typed ?? listedNumbers(numbers).find((each) => leadingDigits(each).includes(digits));
+      const name = streetLine(street, number, countryCode);
+      return { place: { placeRef, name, address, kind: 'address', lat, lon }, isExact: !!typed };
     },
 
     /** The nearest few dozen in a category, unmerged and without distances. */

@@ -7,7 +7,7 @@ import groupBy from 'lodash/groupBy';
 import type { Bounds } from '@/core/geo/bounds';
 import { type LatLon, pointOf } from '@/core/geo/point';
 import { fold } from '@/core/search/fold';
-import { addressLine, streetLine } from '@/server/places/addressLine';
+import { addressLine } from '@/server/places/addressLine';
 import { boundsAround, roundedDeg } from '@/server/places/extent';
 import { type OsmFeature, refOf } from '@/server/places/osmFeature';
 import { type Database, jsonQuery } from '@/server/places/store/database';
@@ -15,7 +15,7 @@ import { ADDRESSES_ONLY } from '@/server/places/store/format';
 import type { TextWriter } from '@/server/places/store/textWriter';
 import { boxOf, linesOf, type Pair } from '@/server/regions/shapes/geometry';
 
-import { houseNumberKeys } from './houseNumbers';
+import { leadingDigits } from './houseNumbers';
 import type { Localities } from './localities';
 import { contextWords, latinSpellings, otherNamesIn, withLatinSpellings } from './names';
 import { streetWeight } from './prominence';
@@ -74,7 +74,7 @@ export function createStreetWriter(db: Database, text: TextWriter) {
   let houseCount = 0;
 
   function writeStretch({ streetId, ways, houses }: Stretch, surroundings: Surroundings): void {
-    const { localities, countryCode, countryWords } = surroundings;
+    const { localities, countryCode = '', countryWords } = surroundings;
     const [first] =
       ways.length > 0 ? ways : houses.map((house) => ({ ...house, name: house.street }));
     const footprint =
@@ -104,17 +104,9 @@ export function createStreetWriter(db: Database, text: TextWriter) {
       if (!way.isTunnel) insertRoad.run([...boxValues(way.bounds), JSON.stringify(row)]);
     }
     for (const { placeRef: houseRef, street, number, city = town, lat, lon, bounds } of houses) {
-      const row: HouseRow = [
-        houseRef,
-        number,
-        streetLine(street, number, countryCode),
-        city,
-        lat,
-        lon,
-      ];
+      const row: HouseRow = [houseRef, number, street, city, lat, lon, countryCode];
       insertHouse.run([++houseCount, ...boxValues(bounds), JSON.stringify(row)]);
-      for (const key of houseNumberKeys(number))
-        insertNumber.run([placeId, parseInt(key, 10), houseCount]);
+      for (const digits of leadingDigits(number)) insertNumber.run([placeId, digits, houseCount]);
     }
   }
 

@@ -10,7 +10,7 @@ export interface Costs {
 }
 
 /** While typing, "par" means Paris more often than the village of Par. Once submitted it doesn't. */
-export const TYPING_COSTS: Costs = { partial: 1.3, typo: 3 };
+export const TYPING_COSTS: Costs = { partial: 1, typo: 3 };
 export const SUBMITTED_COSTS: Costs = { partial: 3.2, typo: 4.2 };
 
 export const COST = {
@@ -22,7 +22,7 @@ export const COST = {
   lateStart: 0.5,
   reordered: 0.3,
   /** Part of one of a place's many other names matches by chance more often than not. */
-  partOfOtherName: 0.7,
+  partOfOtherName: 1,
   synonym: 0.2,
   /** A word before the last is cut short. */
   abbreviation: 1.5,

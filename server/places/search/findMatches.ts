@@ -6,8 +6,8 @@ import {
   ADDRESSES_ONLY,
   CELL_SIZES_DEG,
   cellTokensAround,
-  lengthToken,
   type NameRow,
+  wholeNameToken,
 } from '@/server/places/store/format';
 import type { TextReader } from '@/server/places/store/textReader';
 
@@ -44,12 +44,20 @@ export interface Ranking {
   near?: LatLon;
 }
 
+export interface Lookup extends Reading {
+  /** The terms for each word. */
+  query: readonly Term[][];
+  /** Less important names are not read. */
+  minWeight: number;
+}
+
 /** Names read at a time. A place can fill several rows, one for each of its names. */
 const ROW_LIMIT = 24;
 const MAX_STREETS_PER_HOUSE = 16;
 
 /** The best-known matches and, if they may have crowded others out, the whole and the near ones. */
-function readNames(source: Source, query: readonly Term[][], near?: LatLon): NameRow[] {
+function readNames(source: Source, { words, query, minWeight }: Lookup, near?: LatLon): NameRow[] {
+  const read = (expression: string) => source.names(expression, ROW_LIMIT, minWeight);
   const clauses = query.map(anyTerm);
   const nameTerms = query.map((terms) => terms.filter(({ field }) => field === 'name'));
   if (query.every((terms) => terms.some(({ field }) => field === 'context'))) {
@@ -57,18 +65,18 @@ function readNames(source: Source, query: readonly Term[][], near?: LatLon): Nam
     clauses.push(anyTerm(nameTerms.flat()));
   }
   const expression = [...new Set(clauses)].join(' AND ');
-  const rows = source.names(expression, ROW_LIMIT);
+  const rows = read(expression);
   if (rows.length < ROW_LIMIT) return rows;
 
-  const wholeWords = nameTerms.map((terms) => terms.filter(({ isPrefix }) => !isPrefix));
-  if (wholeWords.every((terms) => terms.length > 0)) {
-    const whole = [...wholeWords.map(anyTerm), anyToken([lengthToken(query.length)])];
-    rows.push(...source.names(whole.join(' AND '), ROW_LIMIT));
+  if (words.every((word) => source.vocabularies.name.weightOf(word))) {
+    rows.push(
+      ...read([wholeNameToken(words), ...words].map((token) => anyToken([token])).join(' AND ')),
+    );
   }
   if (!near) return rows;
   for (const sizeDeg of CELL_SIZES_DEG[source.scale]) {
     const cells = anyToken(cellTokensAround(near, sizeDeg));
-    const nearRows = source.names(`${expression} AND ${cells}`, ROW_LIMIT);
+    const nearRows = read(`${expression} AND ${cells}`);
     rows.push(...nearRows);
     if (nearRows.length < ROW_LIMIT) break;
   }
@@ -77,15 +85,10 @@ function readNames(source: Source, query: readonly Term[][], near?: LatLon): Nam
 
 const nearnessOf = (point: LatLon, near?: LatLon) => (near ? nearness(distanceM(near, point)) : 0);
 
-/** `query` holds the terms for each of the reading's words. */
-export function findMatches(
-  source: Source,
-  { cost, house: numberWords }: Reading,
-  query: readonly Term[][],
-  { costs, near }: Ranking,
-): Match[] {
+export function findMatches(source: Source, lookup: Lookup, { costs, near }: Ranking): Match[] {
+  const { query, cost, house: numberWords } = lookup;
   const matches: Match[] = [];
-  for (const row of readNames(source, query, near)) {
+  for (const row of readNames(source, lookup, near)) {
     const [placeId, weight, lat, lon, foldedName, isMainName, streetId] = row;
     if (numberWords ? streetId === 0 : streetId === ADDRESSES_ONLY) continue;
     const fit = matchName(foldedName, isMainName === 1, query, costs);

@@ -15,18 +15,23 @@ export interface Reading {
 
 /** Bounds the work for a query that is all numbers or fragments. */
 const MAX_VARIANTS = 4;
+const MAX_HOUSE_READINGS = 6;
 const MIN_PART_LETTERS = 2;
 
 const isNumber = (word = '') => /^\d/.test(word);
 const isPostcode = (word: string) => /^\d{4,6}$/.test(word);
-const isHouseSuffix = (word = '') => /^(.|bis|ter|\d{1,3})$/.test(word);
+/** "A", "bis", or the rest of "12/1". */
+const isHouseSuffix = (word = '') => /^(.{1,3}|\d+.?)$/.test(word);
 
 /** Each number in turn as the house's: "18 de Julio 1234" has one in the street's name too. */
 export function houseReadings({ words, openEnded, cost }: Reading): Reading[] {
   return words
     .flatMap((word, start) => {
-      if (!isNumber(word)) return [];
-      const ends = isHouseSuffix(words[start + 1]) ? [start + 1, start + 2] : [start + 1];
+      if (!isNumber(word) || (isNumber(words[start - 1]) && isNumber(words[start - 2]))) return [];
+      // "12", "12 bis", or a whole run such as "12, 14 A".
+      let runEnd = start + 1;
+      while (isHouseSuffix(words[runEnd])) runEnd++;
+      const ends = [...new Set([start + 1, Math.min(start + 2, runEnd), runEnd])];
       return ends.map((end) => ({
         words: [...words.slice(0, start), ...words.slice(end)],
         openEnded: openEnded && end < words.length,
@@ -35,7 +40,7 @@ export function houseReadings({ words, openEnded, cost }: Reading): Reading[] {
       }));
     })
     .filter((reading) => reading.words.length > 0)
-    .slice(0, MAX_VARIANTS);
+    .slice(0, MAX_HOUSE_READINGS);
 }
 
 /** With two words joined, one word split, or the linking words or a postcode left out. */

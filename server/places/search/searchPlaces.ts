@@ -16,8 +16,8 @@ const MAX_RESULTS = 10;
 const MAX_WORDS = 16;
 /** A result this far behind the best one is noise. */
 const MAX_SCORE_GAP = 5;
-/** A correction is a guess, and is listed only if it is nearly as good as what was typed. */
-const MAX_TYPO_GAP = 1.5;
+/** A lenient match is a guess, and is looked for only if it could nearly equal the best so far. */
+const MAX_GUESS_GAP = 1.5;
 /** Stands for the distance to a near town, which is unknown until the town is found. */
 const NEAR_TOWN_M = 30_000;
 /** However obscure, the place whose exact name was typed is listed by this position. */
@@ -52,7 +52,7 @@ function bestNearness({ bounds }: Source, near?: LatLon): number {
   return nearness(bounds ? gapM(bounds, boundsAround(near, 0)) : NEAR_TOWN_M);
 }
 
-/** `bestScore` is the score to beat, which spares looking up corrections that can't come close. */
+/** `bestScore` is that of the stricter passes. */
 function searchSource(
   source: Source,
   plain: Reading,
@@ -61,7 +61,7 @@ function searchSource(
   bestScore: number,
 ): Match[] {
   const { costs, near } = ranking;
-  const floor = bestScore - MAX_TYPO_GAP - bestNearness(source, near);
+  const floor = pass.context ? bestScore - MAX_GUESS_GAP - bestNearness(source, near) : -Infinity;
   const texts = pass.typos === 1 ? rewordings(plain, source.vocabularies.name) : [];
   const readings = [plain, ...texts].flatMap((reading) =>
     source.house ? [reading, ...houseReadings(reading)] : reading,
@@ -87,7 +87,12 @@ function searchSource(
     }
     const addsNothing =
       pass.context && !pass.typos && query.flat().every(({ field }) => field === 'name');
-    return addsNothing ? [] : findMatches(source, reading, query, ranking);
+    if (addsNothing) return [];
+    // What a pass adds to the earlier ones costs at least this much.
+    const leastCost = reading.cost || (pass.typos ? COST.abbreviation : COST.context);
+    const minWeight = Math.max(0, floor + leastCost);
+    const canReach = query.every((terms) => terms.some(({ weight }) => weight >= minWeight));
+    return canReach ? findMatches(source, { ...reading, query, minWeight }, ranking) : [];
   });
 }
 

@@ -11,6 +11,8 @@ export interface Term {
   field: Field;
   isPrefix: boolean;
   cost: number;
+  /** Of the most important place that it can match. */
+  weight: number;
   /** The FTS5 phrases that find it. */
   phrases: string[];
 }
@@ -82,14 +84,17 @@ export function termsFor({ vocabularies }: TextReader, word: string, options: Te
     const vocabulary = vocabularies[field];
     const phraseOf = (text: string) => quoted(wordToken(text, field));
     const addWord = (text: string, cost: number) => {
-      if (vocabulary.weightOf(text))
-        terms.push({ text, field, isPrefix: false, cost, phrases: [phraseOf(text)] });
+      const weight = vocabulary.weightOf(text);
+      if (weight)
+        terms.push({ text, field, isPrefix: false, cost, weight, phrases: [phraseOf(text)] });
     };
     const addPrefix = (text: string, cost: number) => {
+      const weight = vocabulary.bestWeightFrom(text);
+      if (!weight) return;
       const phrases = vocabulary.completions(text, MAX_SPELLED_OUT)?.map(phraseOf) ?? [
         `${phraseOf(text)}*`,
       ];
-      if (phrases.length > 0) terms.push({ text, field, isPrefix: true, cost, phrases });
+      terms.push({ text, field, isPrefix: true, cost, weight, phrases });
     };
 
     addWord(word, 0);

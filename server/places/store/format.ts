@@ -9,6 +9,7 @@ import type { LatLon } from '@/core/geo/point';
 export const TEXT_SCHEMA = `
   CREATE TABLE places (id INTEGER PRIMARY KEY, json TEXT NOT NULL);
   CREATE TABLE names (id INTEGER PRIMARY KEY, json TEXT NOT NULL);
+  CREATE TABLE weights (weight REAL PRIMARY KEY, last_name INTEGER NOT NULL) WITHOUT ROWID;
   CREATE TABLE vocabularies (field TEXT PRIMARY KEY, trie BLOB NOT NULL);
   CREATE VIRTUAL TABLE search USING fts5(
     tokens, content = '', columnsize = 0, detail = none, prefix = '1 2 3 4',
@@ -36,8 +37,19 @@ export const ADDRESSES_ONLY = -1;
 export const wordToken = (word: string, field: Field): string =>
   field === 'name' ? word : `_${word}`;
 
-/** Finds whole names among the many that only contain the same words. */
-export const lengthToken = (wordCount: number): string => `#${wordCount}`;
+const NAME_BUCKETS = 4093;
+
+/**
+ * Finds whole names among the many that only contain the same words, in any order. Names share a
+ * few thousand tokens, since one token each would double the index.
+ */
+export function wholeNameToken(words: readonly string[]): string {
+  let hash = 0;
+  for (const word of words) {
+    for (let at = 0; at < word.length; at++) hash += word.charCodeAt(at) * 31 * (at * at + 1);
+  }
+  return `#${(hash % NAME_BUCKETS).toString(36)}`;
+}
 
 /**
  * Sides of the grid cells, coarse to fine, that documents are tagged with. They find near matches

@@ -9,7 +9,7 @@ export interface TextReader {
   scale: Scale;
   vocabularies: Record<Field, Vocabulary>;
   /** The most important names that match an FTS5 expression. */
-  names(expression: string, limit: number): NameRow[];
+  names(expression: string, limit: number, minWeight: number): NameRow[];
   place(id: number): PlaceResult | undefined;
 }
 
@@ -23,7 +23,9 @@ export function createTextReader(db: Database, scale: Scale): TextReader {
     names: jsonQuery<NameRow>(
       db,
       `SELECT json FROM search CROSS JOIN names ON names.id = search.rowid
-       WHERE search MATCH ? ORDER BY search.rowid LIMIT ?`,
+       WHERE search MATCH ?1 AND search.rowid <= coalesce(
+         (SELECT last_name FROM weights WHERE weight >= ?3 ORDER BY weight LIMIT 1), 0)
+       ORDER BY search.rowid LIMIT ?2`,
     ),
     place: (id) => places(id)[0],
   };

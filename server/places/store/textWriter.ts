@@ -7,7 +7,7 @@ import {
   CELL_SIZES_DEG,
   cellToken,
   type Field,
-  lengthToken,
+  wholeNameToken,
   type NameRow,
   type Scale,
   TEXT_SCHEMA,
@@ -117,6 +117,7 @@ export function createTextWriter(db: Database, scale: Scale): TextWriter {
         db,
         'INSERT INTO search (rowid, tokens) SELECT value ->> 0, value ->> 1 FROM json_each(?)',
       );
+      const lastNameByWeight = new Map<number, number>();
       let rowid = 0;
       // One merge at the end is quicker than FTS5's many along the way.
       db.exec(
@@ -128,12 +129,15 @@ export function createTextWriter(db: Database, scale: Scale): TextWriter {
         const words = name.split(' ');
         learn('name', words, weight);
         names.add([of.placeId, weight, of.lat, of.lon, name, isMainName, of.streetId]);
-        search.add([++rowid, `${name} ${lengthToken(words.length)} ${of.tokens}`]);
+        search.add([++rowid, `${name} ${wholeNameToken(words)} ${of.tokens}`]);
+        lastNameByWeight.set(weight, rowid);
       }
       names.flush();
       search.flush();
       db.exec(`INSERT INTO search (search) VALUES ('optimize')`);
 
+      const insertWeight = db.prepare('INSERT INTO weights VALUES (?, ?)');
+      for (const row of lastNameByWeight) insertWeight.run(row);
       const insertVocabulary = db.prepare('INSERT INTO vocabularies VALUES (?, ?)');
       for (const [field, weights] of Object.entries(vocabularies)) {
         insertVocabulary.run([field, Buffer.from(packVocabulary(weights).buffer)]);

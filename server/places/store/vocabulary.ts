@@ -96,6 +96,11 @@ export class Vocabulary {
     return (this.nodes.wordWeights[this.descend(ROOT, word, 0)] ?? 0) / WEIGHT_STEPS;
   }
 
+  /** The same among all words that start with `prefix`. */
+  bestWeightFrom(prefix: string): number {
+    return (this.nodes.bestWeights[this.descend(ROOT, prefix, 0)] ?? 0) / WEIGHT_STEPS;
+  }
+
   /** The words that start with `prefix`, unless there are more than `limit`. */
   completions(prefix: string, limit: number): string[] | undefined {
     const { firstChild, letters, wordWeights } = this.nodes;

@@ -133,6 +133,12 @@ function* stateEntries({ towns, stateAreas, countryAreas }: Gazetteer): Generato
   }
 }
 
+/** "London Heathrow Airport" is known as "Heathrow Airport". */
+function withoutTown(airport: string, town: string): string[] {
+  const rest = town && airport.startsWith(town) ? airport.slice(town.length) : '';
+  return /^\W+(?!International|Regional|Municipal|Air)\w/.test(rest) ? [rest] : [];
+}
+
 function* airportEntries({ stateAreas, countryAreas }: Gazetteer): Generator<Entry> {
   for (const airport of readAirports()) {
     const { ident, name, iata_code: code } = airport;
@@ -148,7 +154,7 @@ function* airportEntries({ stateAreas, countryAreas }: Gazetteer): Generator<Ent
         ...roundedPoint({ lat: Number(airport.latitude_deg), lon: Number(airport.longitude_deg) }),
       },
       weight: AIRPORT_WEIGHTS[airport.type === 'large_airport' ? 'large' : service],
-      spellings: [code],
+      spellings: [code, ...withoutTown(name, airport.municipality)],
       otherNames: [
         ...(/^[A-Z]{4}$/.test(ident) ? [ident] : []),
         ...airport.keywords
