@@ -37,6 +37,8 @@ export function useDeletions() {
     const { id, name } = item;
     try {
       const undo = await list.remove(item);
+      // A passing notice would lie on top of Undo.
+      notices.dismiss();
       const endsAtMs = Date.now() + UNDO_WINDOW_MS;
       setDeletions((all) => [...all, { id, name, undo, endsAtMs, undoFailed: false }]);
       return true;

@@ -7,8 +7,8 @@ import { compassPoint, toRadians } from '@/core/geo/angles';
 import { colors } from '@/style/tokens';
 
 const RING_RADIUS_PX = 68;
-const CHEVRON = `<svg viewBox="0 0 24 24" aria-hidden="true"><path fill="currentColor"
-  d="M12 6 3 15l2.5 2.5L12 11l6.5 6.5L21 15z"/></svg>`;
+const ARROW = `<svg viewBox="0 0 24 24" aria-hidden="true"><path fill="currentColor"
+  d="M12 2 3.5 12H9.5v9h5v-9h6z"/></svg>`;
 
 export function createArrows(onStep: (panoId: string) => void) {
   const ring = document.createElement('div');
@@ -21,7 +21,7 @@ export function createArrows(onStep: (panoId: string) => void) {
       const hadFocus = ring.contains(document.activeElement);
       arrows = links.map(({ panoId, heading }) => {
         const button = document.createElement('button');
-        button.innerHTML = CHEVRON;
+        button.innerHTML = ARROW;
         button.setAttribute('aria-label', `Move ${compassPoint(heading)}`);
         Object.assign(button.style, { color: colors.accent, background: colors.card });
         button.onclick = () => onStep(panoId);
