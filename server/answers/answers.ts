@@ -97,8 +97,7 @@ export class Answers {
     for (const region of router ? this.#ownRegions : this.#local.regions) {
       if (!covers(region, [trip.from, trip.to])) continue;
       const routes = await region.routes(request);
-      if (routes.length === 0) continue;
-      return region.info.sample ? routes.map((route) => ({ ...route, sample: true })) : routes;
+      if (routes.length > 0) return routes;
     }
     // Also reached when both ends are in a region, but the only way between them leaves it.
     return router?.routes(request, caller) ?? [];

@@ -11,6 +11,7 @@ import type { LocalData, OnlineServices, Warn } from '@/server/sources';
 
 import { serveEndpoints } from './endpoints';
 import { sendClientError, sendError } from './errors';
+import { takeTurns } from './takeTurns';
 import { serveTiles } from './tiles';
 import { serveWebBuild } from './webBuild';
 
@@ -50,6 +51,7 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
     clientErrorHandler: sendClientError,
     frameworkErrors: (error, _request, reply) => sendError(error, reply, warn),
   });
+  app.addHook('preHandler', takeTurns());
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler((error: Error, _request, reply) => sendError(error, reply, warn));
   app.setNotFoundHandler(() => {

@@ -30,7 +30,11 @@ function region(id: string, center: LatLon): Region {
   return {
     info: { id, name: id, bounds, center, sample: id === 'sample', routing: true },
     routes: async ({ from, to }) =>
-      routesFromOsrm(osrmReply(from, to), 5).map((route) => ({ ...route, summary: `${id} road` })),
+      routesFromOsrm(osrmReply(from, to), 5).map((route) => ({
+        ...route,
+        summary: `${id} road`,
+        ...(id === 'sample' && { sample: true }),
+      })),
   };
 }
 
