@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { CompassChip } from '@/components/map/CompassChip';
 import { ZoomButtons } from '@/components/map/ZoomButtons';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -26,12 +27,8 @@ export function FollowButtons() {
       onLayout={(event) => setRoomy(event.nativeEvent.layout.height >= ROOM_FOR_ZOOM_PX)}
     >
       <View style={[styles.switches, roomy && styles.column]}>
-        <IconButton
-          icon="explore"
-          label="North up"
-          role="switch"
-          aria-checked={northUp}
-          tone={northUp ? 'filled' : 'floating'}
+        <CompassChip
+          label={northUp ? 'Turn heading up' : 'Turn north up'}
           onPress={() => guidance.prefer({ northUp: !northUp })}
         />
         <IconButton

@@ -34,7 +34,12 @@ function ProgressLine() {
     Math.round(100 - (100 * progress.remainingM) / Math.max(1, earlierM + route.distanceM)),
   );
   return (
-    <View role="progressbar" aria-label="Trip" aria-valuenow={percent} style={styles.track}>
+    <View
+      role="progressbar"
+      aria-label="Trip progress"
+      aria-valuenow={percent}
+      style={styles.track}
+    >
       <View style={[styles.done, { width: `${Math.max(0, percent ?? 0)}%` }]} />
     </View>
   );
