@@ -24,8 +24,8 @@ import { size, space } from '@/style/tokens';
 /** Kept free along the bottom for Google's logo or the map's credits. */
 const CREDITS_PX = 32;
 const BOTTOM_ROW_PX = size.control + space.m;
-const APPEARANCE_PX = 3 * size.control + space.m;
-const ZOOM_PX = 2 * size.control + space.m;
+const APPEARANCE_PX = 3 * size.control + space.s;
+const ZOOM_PX = 2 * size.control;
 
 export function MapScreen() {
   const safe = useSafeAreaInsets();
@@ -41,6 +41,7 @@ export function MapScreen() {
   // A sheet takes the bottom row's place, and the other controls stay while there is room.
   const hasSheet = sheetPx > 0;
   const roomPx = belowBannerPx - (hasSheet ? sheetPx : BOTTOM_ROW_PX + CREDITS_PX);
+  const fitsZoom = roomPx >= APPEARANCE_PX + ZOOM_PX + (hasSheet ? CREDITS_PX : 0);
   const sides = { paddingLeft: safe.left + space.l, paddingRight: safe.right + space.l };
 
   return (
@@ -74,9 +75,9 @@ export function MapScreen() {
             <View style={styles.row}>
               <View style={styles.offers}>
                 {!hasSheet && <RegionOffer />}
-                {roomPx >= APPEARANCE_PX + ZOOM_PX && <CoverageNotice />}
+                {(!hasSheet || fitsZoom) && <CoverageNotice />}
               </View>
-              {roomPx >= APPEARANCE_PX + ZOOM_PX + (hasSheet ? CREDITS_PX : 0) && <ZoomButtons />}
+              {fitsZoom && <ZoomButtons />}
             </View>
             {!hasSheet && (
               <View style={[styles.row, styles.bottomRow]}>

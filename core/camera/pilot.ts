@@ -166,7 +166,7 @@ export function createPilot(cockpit: Cockpit) {
 
     /** The map has come to rest somewhere else than it was told to, as Google's does at its limits. */
     correct(actual: Camera): void {
-      if (leg) return;
+      if (leg || !camera) return;
       camera = actual;
       settle();
     },

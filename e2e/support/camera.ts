@@ -22,12 +22,11 @@ export async function cameraAtRest(page) {
   await expect.poll(async () => !!page.frame('map') && isShowing(), { timeout: 60_000 }).toBe(true);
   await inMap(page, async () => {
     let [frames, since] = [0, performance.now()];
-    const restart = () => ([frames, since] = [0, performance.now()]);
-    window.map.on('move', restart);
+    const moves = window.map.on('move', () => ([frames, since] = [0, performance.now()]));
     while (window.map.isMoving() || frames++ < 4 || performance.now() - since < 400) {
       await new Promise(requestAnimationFrame);
     }
-    window.map.off('move', restart);
+    moves.unsubscribe();
   });
   return readCamera(page);
 }

@@ -1,25 +1,40 @@
 /** Real multi-touch, through Chromium's own input pipeline. Points are `[x, y]` on the page. */
+import { setTimeout } from 'node:timers/promises';
 
 const MOVES = 12;
 const sessions = new WeakMap();
 
 /** Sets the fingers that are on the screen: one of touchStart, touchMove and touchEnd. */
-export async function touch(page, type, fingers = []) {
+export async function touch(page, type, fingers = [], timestamp = undefined) {
   if (!sessions.has(page)) sessions.set(page, page.context().newCDPSession(page));
   const touchPoints = fingers.map(([x, y], id) => ({ x, y, id }));
-  await (await sessions.get(page)).send('Input.dispatchTouchEvent', { type, touchPoints });
+  await (
+    await sessions.get(page)
+  ).send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
 }
 
-/** `fingersAt(share)` gives the fingers from 0 to 1. They rest before lifting, unless `fling`. */
-export async function gesture(page, fingersAt, { fling = false } = {}) {
-  await touch(page, 'touchStart', fingersAt(0));
+/** Sends `[atMs, type, fingers]` steps without waiting for the page, so slow frames can't stretch them. */
+export function timedTouches(page, steps) {
+  const startMs = Date.now();
+  return Promise.all(
+    steps.map(async ([atMs, type, fingers]) => {
+      await setTimeout(atMs);
+      await touch(page, type, fingers, (startMs + atMs) / 1000);
+    }),
+  );
+}
+
+/** `fingersAt(share)` gives the fingers from 0 to 1. They rest before lifting, so nothing coasts. */
+export async function gesture(page, fingersAt, { alreadyDown = false } = {}) {
+  if (!alreadyDown) await touch(page, 'touchStart', fingersAt(0));
   for (let move = 1; move <= MOVES; move++) await touch(page, 'touchMove', fingersAt(move / MOVES));
-  if (!fling) await page.waitForTimeout(400);
+  await page.frame('map').evaluate(() => new Promise(requestAnimationFrame));
+  await setTimeout(400);
   await touch(page, 'touchEnd');
 }
 
-export const drag = (page, [x, y], [dx, dy], options = {}) =>
-  gesture(page, (share) => [[x + dx * share, y + dy * share]], options);
+export const drag = (page, [x, y], [dx, dy]) =>
+  gesture(page, (share) => [[x + dx * share, y + dy * share]]);
 
 /** Two fingers about a point: they spread by `scale`, turn clockwise, and slide by `dy`. */
 export const twoFingers = (page, [x, y], { scale = 1, twistDeg = 0, dy = 0 }) =>

@@ -93,6 +93,7 @@ export async function createCameraController(needs: Dependencies): Promise<Camer
     director.adjust({ pitchDeg: settingsTiltDeg() });
   });
 
+  const myLocation = createMyLocation(director, needs);
   let glideTo = beginPursuit(director);
   let releaseSensors: Release | undefined;
 
@@ -103,7 +104,7 @@ export async function createCameraController(needs: Dependencies): Promise<Camer
     covered: covers.covered,
     cover: covers.claim,
     setLayer: (next) => layer.setState({ layer: next }),
-    cycleMyLocation: createMyLocation(director, needs),
+    cycleMyLocation: myLocation.cycle,
 
     show(subject) {
       const attitude = { bearingDeg: director.base().bearingDeg, pitchDeg: director.tiltDeg() };
@@ -120,14 +121,7 @@ export async function createCameraController(needs: Dependencies): Promise<Camer
       const from = director.base();
       director.adjust({ zoom: director.limit({ ...from, zoom: from.zoom + levels }).zoom });
     },
-    resetNorth() {
-      const { mode } = status.getState();
-      const from = director.base();
-      const northUp = { ...from, bearingDeg: 0 };
-      // Following a heading would turn the map straight back.
-      if (mode === 'followHeading') director.aimAt(() => northUp, { mode: 'centred' });
-      else director.adjust({ bearingDeg: 0, pitchDeg: from.pitchDeg });
-    },
+    resetNorth: myLocation.resetNorth,
 
     startTrip() {
       glideTo = beginPursuit(director);

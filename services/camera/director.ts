@@ -43,12 +43,14 @@ export async function createDirector(start: Camera, startTiltDeg: number, only: 
   let tiltDeg = startTiltDeg;
   let lowCentre = false;
   let gesture: Gesture | null = null;
+  /** A touch has stopped the camera short of something that it follows. */
+  let paused = false;
   /** Counts intents and touches, so that a slow intent can tell that it has been overtaken. */
   let turn = 0;
 
   const covers = createCovers(reframe);
   const engines = createEngines(start, only, {
-    onTouch: letGo,
+    onTouch,
     onHandMove,
     onRest,
     onHandover: (engine) => status.setState({ engine }),
@@ -82,6 +84,7 @@ export async function createDirector(start: Camera, startTiltDeg: number, only: 
   view.subscribe(noteZoomLimit);
 
   function move(to: Camera, motion: Motion) {
+    paused = false;
     // A glide stays: without it the marker would slide across a map that jerks.
     const skipped = reducedMotion && motion.style !== 'glide';
     engines.move(limit(to), viewport().padding, skipped ? { style: 'jump' } : motion);
@@ -105,6 +108,13 @@ export async function createDirector(start: Camera, startTiltDeg: number, only: 
     if (!isFollowing(mode())) aim = null;
   }
 
+  function onTouch(endedMove: boolean) {
+    if (endedMove && mode() === 'centred') update({ mode: 'free' });
+    // A trip's next target is never more than a moment away; a new fix may be.
+    paused = endedMove && mode() !== 'trip';
+    letGo();
+  }
+
   function onHandMove(from: Camera, to: Camera) {
     gesture = continueGesture(gesture ?? beginGesture(from), to);
     if (breaksAway(mode(), gesture)) update({ mode: 'free', movedByHand: true });
@@ -114,7 +124,7 @@ export async function createDirector(start: Camera, startTiltDeg: number, only: 
   function onRest() {
     const ended = gesture;
     gesture = null;
-    if (!ended) return;
+    if (!ended) return paused ? pursue({ style: 'fly' }) : undefined;
     const camera = view.getState();
     if (ended.tilted) tiltDeg = camera.pitchDeg;
     if (aim) {
@@ -170,12 +180,12 @@ export async function createDirector(start: Camera, startTiltDeg: number, only: 
     /** A step by a control. It ends a flight, but not following. */
     adjust(changes: Partial<Camera>): void {
       gesture = null;
-      if (aim && isFollowing(mode())) {
+      if (isFollowing(mode())) {
         chosen = { ...chosen, ...changes };
         return pursue(EASE);
       }
       const from = base();
-      aim = null;
+      letGo();
       move({ ...from, pitchDeg: tiltDeg, ...changes }, EASE);
     },
 

@@ -6,7 +6,7 @@ import type { CameraEngine, CameraEvent, EngineName, Motion } from '@/core/camer
 import { engineFor, isNearHandover } from '@/core/camera/handover';
 
 export interface EngineListener {
-  onTouch(): void;
+  onTouch(endedMove: boolean): void;
   onHandMove(from: Camera, to: Camera): void;
   onRest(): void;
   onHandover(engine: EngineName): void;
@@ -87,9 +87,9 @@ export function createEngines(start: Camera, only: EngineName | null, listener: 
     } else if (name !== active) {
       return;
     } else if (event.type === 'touched') {
+      listener.onTouch(goal !== null);
       goal = incoming = null;
       atRest = false;
-      listener.onTouch();
     } else {
       const from = view.getState();
       view.setState(event.camera);

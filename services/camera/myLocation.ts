@@ -19,15 +19,15 @@ interface Sources {
   scene: Scene;
 }
 
-/** Returns what the button does. */
 export function createMyLocation(director: Director, { location, notices, scene }: Sources) {
   const mode = () => director.status.getState().mode;
   let keepUp: (() => void) | null = null;
 
   scene.store.subscribe(({ dot }, previous) => {
     if (dot === previous.dot || (mode() !== 'follow' && mode() !== 'followHeading')) return;
-    if (dot) keepUp?.();
-    else director.aimAt(null);
+    if (!dot) return director.aimAt(null);
+    const hasMoved = dot.lat !== previous.dot?.lat || dot.lon !== previous.dot.lon;
+    if (hasMoved || mode() === 'followHeading') keepUp?.();
   });
 
   function cameraAt(point: LatLon): Camera {
@@ -72,12 +72,21 @@ export function createMyLocation(director: Director, { location, notices, scene 
     }
   }
 
-  return async (): Promise<void> => {
+  async function cycle(): Promise<void> {
     const { dot } = scene.store.getState();
     if (director.status.getState().locating) return;
     if (dot && mode() === 'centred') follow(dot, 'follow');
     else if (dot && mode() === 'follow') follow(dot, 'followHeading');
     else if (dot && mode() === 'followHeading') centre(dot);
     else await locate();
-  };
+  }
+
+  function resetNorth(): void {
+    const { dot } = scene.store.getState();
+    // Following a heading would turn the map straight back.
+    if (dot && mode() === 'followHeading') follow(dot, 'follow');
+    else director.adjust({ bearingDeg: 0, pitchDeg: director.base().pitchDeg });
+  }
+
+  return { cycle, resetNorth };
 }

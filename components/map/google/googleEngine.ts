@@ -64,7 +64,7 @@ export function createGoogleEngine({ map, size, emit, requestPadding }: Wiring) 
       camera = next;
       byHand = false;
       redraw();
-      if (!isEqual(wantedPadding, mapPadding)) requestPadding(wantedPadding);
+      requestPadding(wantedPadding);
     },
   });
 
@@ -79,11 +79,13 @@ export function createGoogleEngine({ map, size, emit, requestPadding }: Wiring) 
 
   return {
     send(command: CameraCommand): void {
-      wantedPadding = command.padding;
+      if (!isEqual(command.padding, wantedPadding)) wantedPadding = command.padding;
       if (command.type === 'move' && !pilot.isHeld()) {
         byHand = false;
         epoch++;
       }
+      // Also under a resting finger, as in a long press, so that the sheet doesn't hide the logo.
+      if (!byHand) requestPadding(wantedPadding);
       pilot.obey(command);
     },
 

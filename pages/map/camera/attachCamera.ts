@@ -79,6 +79,8 @@ export function attachCamera(
     }),
   );
 
+  map.on('resize', () => pilot.correct(readCamera(map)));
+
   emit({ type: 'ready' });
   return (command) => {
     if (command.type === 'move' && byHand && !pilot.isHeld()) {
