@@ -24,6 +24,10 @@ const CATEGORY_BY_PHRASE = new Map(
   ),
 );
 
+/** The single words for a category, which people add to a place's name: "farmacia San Roque". */
+export const wordsFor = (category: Category): string[] =>
+  PHRASES[category].split(', ').filter((phrase) => !phrase.includes(' '));
+
 const NEARNESS = /^(the )?(nearest|closest|nearby) | (near me|near here|nearby|around me)$/g;
 
 /** "Petrol", "ATMs near me" and "chemist's" name a category; "Hotel de Paris" does not. */

@@ -2,6 +2,8 @@
 import { pointOf } from '@/core/geo/point';
 import { CATEGORIES, type Category, type PlaceResult } from '@/core/model/place';
 
+import { wordsFor } from '@/core/search/categoryWords';
+
 import { categoriesOf } from './categoryTags';
 import { describeTags, kindOf } from './describeTags';
 import { type OsmFeature, refOf, type Tags } from './osmFeature';
@@ -94,7 +96,7 @@ export function createRegionIndexWriter(file: string): RegionIndexWriter {
     if (!(tags.name ?? tags['name:en'] ?? tags.brand ?? (place.category && tags.operator))) return;
     // A stop named after its street would list the street twice.
     if (isStop(tags) && streets.hasStreet(place.name)) return;
-    const types = TYPE_KEYS.map((key) => tags[key]);
+    const types = [...TYPE_KEYS.map((key) => tags[key]), ...categoriesOf(tags).flatMap(wordsFor)];
     text.add({
       place,
       weight: placeWeight(place.kind, tags),

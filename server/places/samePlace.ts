@@ -20,10 +20,13 @@ const LIKENESS: Record<PlaceKind, { family: Family; reachM: number }> = {
   peak: { family: 'sight', reachM: 3000 },
   nature: { family: 'sight', reachM: 2000 },
   landmark: { family: 'sight', reachM: 1000 },
-  poi: { family: 'sight', reachM: 60 },
+  poi: { family: 'sight', reachM: 150 },
   street: { family: 'street', reachM: 500 },
   address: { family: 'address', reachM: 100 },
 };
+
+/** Two branches of a chain can be a block apart. */
+const BRANCH_REACH_M = 60;
 
 /** Whether one name has all the words of the other: "Everest" and "Mount Everest". */
 export function namesOverlap(a: string, b: string): boolean {
@@ -48,7 +51,8 @@ export function couldBeSamePlace(a: PlaceResult, b: PlaceResult): boolean {
   if (likeA.family !== likeB.family) return false;
   // A café named after the peak above it is still a café.
   if (a.kind !== b.kind && (a.category ?? b.category)) return false;
-  if (distanceM(a, b) <= Math.max(likeA.reachM, likeB.reachM)) return true;
+  const reachM = a.category && b.category ? BRANCH_REACH_M : Math.max(likeA.reachM, likeB.reachM);
+  if (distanceM(a, b) <= reachM) return true;
   const covers = ({ bounds }: PlaceResult, other: PlaceResult) =>
     bounds !== undefined && contains(bounds, other);
   return a.kind === b.kind && (covers(a, b) || covers(b, a));

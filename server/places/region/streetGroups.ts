@@ -5,7 +5,7 @@ import type { Bounds } from '@/core/geo/bounds';
 import { gapM } from '@/server/places/extent';
 
 /** A street can be broken by a square, a park or a railway and still be the same street. */
-export const STREET_GAP_M = 800;
+const STREET_GAP_M = 800;
 
 export interface Group<Part> {
   bounds: Bounds;
@@ -41,11 +41,11 @@ export function groupByNearness<Part extends { bounds: Bounds }>(
   return groups;
 }
 
-/** The nearest of `groups`, if any is within a street's gap. */
-export function groupNear<Near extends { bounds: Bounds }>(
-  groups: readonly Near[],
-  bounds: Bounds,
-): Near | undefined {
-  const nearest = minBy(groups, (group) => gapM(group.bounds, bounds));
-  return nearest && gapM(nearest.bounds, bounds) <= STREET_GAP_M ? nearest : undefined;
+/** The nearest of `boxes`, if any is within a street's gap. */
+export function nearestBox<Box extends { bounds: Bounds }>(
+  boxes: readonly Box[],
+  to: Bounds,
+): Box | undefined {
+  const nearest = minBy(boxes, ({ bounds }) => gapM(bounds, to));
+  return nearest && gapM(nearest.bounds, to) <= STREET_GAP_M ? nearest : undefined;
 }

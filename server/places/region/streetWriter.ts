@@ -21,7 +21,7 @@ import { contextWords, latinSpellings, otherNamesIn, withLatinSpellings } from '
 import { streetWeight } from './prominence';
 import { footprintOf, footprintOfLines } from './shape';
 import { boxValues, type HouseRow, type RoadRow } from './spatial';
-import { groupByNearness, groupNear } from './streetGroups';
+import { groupByNearness, nearestBox } from './streetGroups';
 
 interface Way {
   placeRef: string;
@@ -122,7 +122,14 @@ export function createStreetWriter(db: Database, text: TextWriter) {
       }));
     });
     const strays: House[] = [];
-    for (const house of houses) (groupNear(stretches, house.bounds)?.houses ?? strays).push(house);
+    // Stretches' boxes can overlap, so where there are several the nearest way decides.
+    const homes =
+      stretches.length === 1
+        ? stretches
+        : stretches.flatMap((stretch) =>
+            stretch.ways.map(({ bounds }) => ({ ...stretch, bounds })),
+          );
+    for (const house of houses) (nearestBox(homes, house.bounds)?.houses ?? strays).push(house);
     return [
       ...stretches,
       ...groupByNearness(strays).map(({ bounds, parts }) => ({

@@ -6,12 +6,14 @@
 export interface Costs {
   /** The query is only part of the name. */
   partial: number;
+  /** Instead of `partial`, where a word is cut short. */
+  unfinished: number;
   typo: number;
 }
 
 /** While typing, "par" means Paris more often than the village of Par. Once submitted it doesn't. */
-export const TYPING_COSTS: Costs = { partial: 1, typo: 3 };
-export const SUBMITTED_COSTS: Costs = { partial: 3.2, typo: 4.2 };
+export const TYPING_COSTS: Costs = { partial: 1, unfinished: 1, typo: 3 };
+export const SUBMITTED_COSTS: Costs = { partial: 3.2, unfinished: 4.2, typo: 4.2 };
 
 export const COST = {
   /** Instead of `partial`, where only words such as "Mount" or "Rue de" are left out. */

@@ -11,6 +11,7 @@ import {
 } from '@/server/places/store/format';
 import type { TextReader } from '@/server/places/store/textReader';
 
+import { LINKING_WORDS } from './commonWords';
 import { COST, type Costs, nearness } from './costs';
 import { matchName } from './matchName';
 import type { Reading } from './readings';
@@ -52,17 +53,22 @@ export interface Lookup extends Reading {
 }
 
 /** Names read at a time. A place can fill several rows, one for each of its names. */
-const ROW_LIMIT = 24;
+const ROW_LIMIT = 16;
 const MAX_STREETS_PER_HOUSE = 16;
 
 /** The best-known matches and, if they may have crowded others out, the whole and the near ones. */
 function readNames(source: Source, { words, query, minWeight }: Lookup, near?: LatLon): NameRow[] {
   const read = (expression: string) => source.names(expression, ROW_LIMIT, minWeight);
-  const clauses = query.map(anyTerm);
-  const nameTerms = query.map((terms) => terms.filter(({ field }) => field === 'name'));
-  if (query.every((terms) => terms.some(({ field }) => field === 'context'))) {
-    if (nameTerms.flat().length === 0) return [];
-    clauses.push(anyTerm(nameTerms.flat()));
+  // FTS5 is slow to step through the commonest words, and `matchName` checks them anyway.
+  const telling = query.filter(
+    (_, index) => index === words.length - 1 || !LINKING_WORDS.has(words[index]!),
+  );
+  const clauses = (telling.length > 1 ? telling : query).map(anyTerm);
+  const hasContext = query.map((terms) => terms.some(({ field }) => field === 'context'));
+  if (!hasContext.includes(false)) {
+    const nameTerms = query.flatMap((terms) => terms.filter(({ field }) => field === 'name'));
+    if (nameTerms.length === 0) return [];
+    clauses.push(anyTerm(nameTerms));
   }
   const expression = [...new Set(clauses)].join(' AND ');
   const rows = read(expression);
@@ -73,12 +79,13 @@ function readNames(source: Source, { words, query, minWeight }: Lookup, near?: L
       ...read([wholeNameToken(words), ...words].map((token) => anyToken([token])).join(' AND ')),
     );
   }
-  if (!near) return rows;
+  // A query that may name a state or a country is not about the towns near by.
+  if (!near || (source.scale === 'world' && hasContext.includes(true))) return rows;
   for (const sizeDeg of CELL_SIZES_DEG[source.scale]) {
     const cells = anyToken(cellTokensAround(near, sizeDeg));
     const nearRows = read(`${expression} AND ${cells}`);
     rows.push(...nearRows);
-    if (nearRows.length < ROW_LIMIT) break;
+    if (nearRows.length === ROW_LIMIT) break;
   }
   return rows;
 }

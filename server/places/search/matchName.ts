@@ -72,7 +72,8 @@ export function matchName(
   }
   if (isReordered) cost += COST.reordered;
   if (isPartial) {
-    cost += costs.partial + untyped.length * COST.untypedWord + untypedLetters * COST.untypedLetter;
+    cost += untypedLetters > 0 ? costs.unfinished : costs.partial;
+    cost += untyped.length * COST.untypedWord + untypedLetters * COST.untypedLetter;
     if (!typed[0]) cost += isTitle(words[0]!) ? COST.lateStart / 2 : COST.lateStart;
   } else if (untyped.length > 0) {
     cost += COST.untypedTitle;

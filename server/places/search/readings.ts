@@ -19,7 +19,9 @@ const MAX_HOUSE_READINGS = 6;
 const MIN_PART_LETTERS = 2;
 
 const isNumber = (word = '') => /^\d/.test(word);
-const isPostcode = (word: string) => /^\d{4,6}$/.test(word);
+/** Five digits are too many for most house numbers; four count only after one. */
+const isPostcode = (word: string, before: readonly string[]) =>
+  /^\d{5,6}$/.test(word) || (/^\d{4}$/.test(word) && before.some(isNumber));
 /** "A", "bis", or the rest of "12/1". */
 const isHouseSuffix = (word = '') => /^(.{1,3}|\d+.?)$/.test(word);
 
@@ -67,10 +69,7 @@ export function rewordings({ words, openEnded }: Reading, vocabulary: Vocabulary
 
   const shortened = [
     words.filter((word) => !LINKING_WORDS.has(word)),
-    words.filter((word, index) => index === 0 || !isPostcode(word)),
-    words.filter(
-      (word, index) => index < 2 || !isPostcode(word) || !words.slice(0, index).some(isNumber),
-    ),
+    words.filter((word, index) => !isPostcode(word, words.slice(0, index))),
   ].filter((kept) => kept.length > 0 && kept.length < words.length);
 
   const likeliest = respaced.sort((a, b) => b.weight - a.weight).slice(0, MAX_VARIANTS);

@@ -1,15 +1,16 @@
 /** Searches several indexes as one: strictly first, and more leniently only while that can help. */
 import type { SearchRequest } from '@/core/api/requests';
-import { distanceM, type LatLon } from '@/core/geo/point';
+import { distanceM } from '@/core/geo/point';
 import type { PlaceResult } from '@/core/model/place';
 import { foldedWords } from '@/core/search/fold';
-import { boundsAround, gapM } from '@/server/places/extent';
+
 import { couldBeSamePlace } from '@/server/places/samePlace';
 
-import { COST, nearness, SUBMITTED_COSTS, TOP_WEIGHT, TOWN_WEIGHT, TYPING_COSTS } from './costs';
-import { findMatches, type Match, type Ranking, type Source } from './findMatches';
-import { houseReadings, type Reading, rewordings } from './readings';
-import { type Leniency, type Term, termsFor, typoCost, typosAllowed } from './terms';
+import { COST, SUBMITTED_COSTS, TOP_WEIGHT, TOWN_WEIGHT, TYPING_COSTS } from './costs';
+import type { Match, Ranking, Source } from './findMatches';
+import type { Reading } from './readings';
+import { searchSource } from './searchSource';
+import { type Leniency, typoCost, typosAllowed } from './terms';
 
 const MAX_RESULTS = 10;
 /** Longer than any name with its address. Words past it are ignored. */
@@ -17,9 +18,8 @@ const MAX_WORDS = 16;
 /** A result this far behind the best one is noise. */
 const MAX_SCORE_GAP = 5;
 /** A lenient match is a guess, and is looked for only if it could nearly equal the best so far. */
-const MAX_GUESS_GAP = 1.5;
-/** Stands for the distance to a near town, which is unknown until the town is found. */
-const NEAR_TOWN_M = 30_000;
+const MAX_GUESS_GAP = 1;
+
 /** However obscure, the place whose exact name was typed is listed by this position. */
 const EXACT_MATCH_RANK = 2;
 
@@ -44,56 +44,6 @@ function isWorthTrying(
   if (best.isExact && words.length > 1 && typos > 0) return false;
   if (typos === 2) return best.score < TOWN_WEIGHT - typoCost(typos, costs);
   return best.score < TOP_WEIGHT - (typos ? costs.typo : 2 * COST.context);
-}
-
-/** The most that nearness can add to a place in an index. */
-function bestNearness({ bounds }: Source, near?: LatLon): number {
-  if (!near) return 0;
-  return nearness(bounds ? gapM(bounds, boundsAround(near, 0)) : NEAR_TOWN_M);
-}
-
-/** `bestScore` is that of the stricter passes. */
-function searchSource(
-  source: Source,
-  plain: Reading,
-  pass: Leniency,
-  ranking: Ranking,
-  bestScore: number,
-): Match[] {
-  const { costs, near } = ranking;
-  const floor = pass.context ? bestScore - MAX_GUESS_GAP - bestNearness(source, near) : -Infinity;
-  const texts = pass.typos === 1 ? rewordings(plain, source.vocabularies.name) : [];
-  const readings = [plain, ...texts].flatMap((reading) =>
-    source.house ? [reading, ...houseReadings(reading)] : reading,
-  );
-
-  const knownTerms = new Map<string, Term[]>();
-  return readings.flatMap((reading) => {
-    const { words, openEnded } = reading;
-    // One liberty at a time: a reworded query has no typos.
-    const leniency = {
-      context: pass.context && words.length > 1,
-      typos: reading.cost ? 0 : pass.typos,
-    };
-    const query: Term[][] = [];
-    for (const [index, word] of words.entries()) {
-      const isLast = openEnded && index === words.length - 1;
-      const key = `${word} ${isLast} ${leniency.context} ${leniency.typos}`;
-      const terms =
-        knownTerms.get(key) ?? termsFor(source, word, { ...leniency, isLast, costs, floor });
-      knownTerms.set(key, terms);
-      if (terms.length === 0) return [];
-      query.push(terms);
-    }
-    const addsNothing =
-      pass.context && !pass.typos && query.flat().every(({ field }) => field === 'name');
-    if (addsNothing) return [];
-    // What a pass adds to the earlier ones costs at least this much.
-    const leastCost = reading.cost || (pass.typos ? COST.abbreviation : COST.context);
-    const minWeight = Math.max(0, floor + leastCost);
-    const canReach = query.every((terms) => terms.some(({ weight }) => weight >= minWeight));
-    return canReach ? findMatches(source, { ...reading, query, minWeight }, ranking) : [];
-  });
 }
 
 /** Reads the best matches' places, leaving out further names, stretches and copies of each. */
@@ -141,9 +91,9 @@ export function searchPlaces(
   const matches: Match[] = [];
   for (const pass of PASSES) {
     if (!isWorthTrying(pass, words, matches[0], ranking)) continue;
-    const bestScore = matches[0]?.score ?? -Infinity;
+    const minScore = (matches[0]?.score ?? -Infinity) - MAX_GUESS_GAP;
     for (const source of sources)
-      matches.push(...searchSource(source, plain, pass, ranking, bestScore));
+      matches.push(...searchSource(source, plain, pass, ranking, minScore));
     matches.sort((a, b) => b.score - a.score);
   }
   promoteExactMatch(matches);

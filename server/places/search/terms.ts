@@ -36,16 +36,15 @@ export interface TermOptions extends Leniency {
 const MAX_CORRECTIONS = 8;
 /** With fewer letters, a slip in an unfinished word matches nearly anything. */
 const MIN_UNFINISHED_TYPO_LETTERS = 5;
-const MAX_ABBREVIATION_LETTERS = 4;
+/** Short enough to be an abbreviation. */
+const SHORT_WORD = /^\D{2,4}$/;
 const SECOND_TYPO_SHARE = 0.5;
 /** FTS5 reads every match of a long prefix before it returns one, but streams whole words. */
-const MAX_SPELLED_OUT = 4;
-
-const hasDigit = (word: string): boolean => /\d/.test(word);
+const MAX_SPELLED_OUT: Record<Field, number> = { name: 4, context: 12 };
 
 /** One typo from 4 letters and two from 8, counting the letter that may have been dropped. */
 export function typosAllowed(word: string): number {
-  if (word.length < 3 || hasDigit(word)) return 0;
+  if (word.length < 3 || /\d/.test(word)) return 0;
   return word.length < 7 ? 1 : 2;
 }
 
@@ -65,7 +64,7 @@ function likeliestCorrections(
   const unfinished = isLast && maxEdits === 1 && word.length >= MIN_UNFINISHED_TYPO_LETTERS;
   const minWeight = floor + typoCost(maxEdits, costs);
   const promise = ({ weight, edits, isPrefix }: Correction) =>
-    weight - typoCost(edits, costs) - (isPrefix ? costs.partial : 0);
+    weight - typoCost(edits, costs) - (isPrefix ? costs.unfinished : 0);
   const fixes = vocabulary
     .corrections(word, { maxEdits, unfinished, minWeight })
     .filter(
@@ -79,7 +78,7 @@ function likeliestCorrections(
 export function termsFor({ vocabularies }: TextReader, word: string, options: TermOptions): Term[] {
   const { context, typos, isLast, costs } = options;
   const terms: Term[] = [];
-  const fields: Field[] = context ? ['name', 'context'] : ['name'];
+  const fields: Field[] = context && word.length > 1 ? ['name', 'context'] : ['name'];
   for (const field of fields) {
     const vocabulary = vocabularies[field];
     const phraseOf = (text: string) => quoted(wordToken(text, field));
@@ -91,7 +90,7 @@ export function termsFor({ vocabularies }: TextReader, word: string, options: Te
     const addPrefix = (text: string, cost: number) => {
       const weight = vocabulary.bestWeightFrom(text);
       if (!weight) return;
-      const phrases = vocabulary.completions(text, MAX_SPELLED_OUT)?.map(phraseOf) ?? [
+      const phrases = vocabulary.completions(text, MAX_SPELLED_OUT[field])?.map(phraseOf) ?? [
         `${phraseOf(text)}*`,
       ];
       terms.push({ text, field, isPrefix: true, cost, weight, phrases });
@@ -100,11 +99,9 @@ export function termsFor({ vocabularies }: TextReader, word: string, options: Te
     addWord(word, 0);
     for (const synonym of synonymsOf(word)) addWord(synonym, COST.synonym);
     if (field === 'context') {
-      if (isLast && word.length > 1 && !vocabulary.weightOf(word))
-        addPrefix(word, COST.unfinishedContext);
+      if (isLast && !vocabulary.weightOf(word)) addPrefix(word, COST.unfinishedContext);
     } else if (isLast) addPrefix(word, 0);
-    else if (typos && word.length <= MAX_ABBREVIATION_LETTERS && !hasDigit(word))
-      addPrefix(word, COST.abbreviation);
+    else if (typos && SHORT_WORD.test(word)) addPrefix(word, COST.abbreviation);
 
     for (const fix of likeliestCorrections(vocabulary, word, options)) {
       (fix.isPrefix ? addPrefix : addWord)(fix.word, typoCost(fix.edits, costs));

@@ -52,10 +52,10 @@ export function wholeNameToken(words: readonly string[]): string {
 }
 
 /**
- * Sides of the grid cells, coarse to fine, that documents are tagged with. They find near matches
+ * Sides of the grid cells, fine to coarse, that documents are tagged with. They find near matches
  * that better-known ones would crowd out.
  */
-export const CELL_SIZES_DEG = { world: [2], region: [0.1, 0.015] } as const;
+export const CELL_SIZES_DEG = { world: [2], region: [0.015, 0.1] } as const;
 export type Scale = keyof typeof CELL_SIZES_DEG;
 
 export function cellToken({ lat, lon }: LatLon, sizeDeg: number): string {

@@ -121,7 +121,7 @@ export function createTextWriter(db: Database, scale: Scale): TextWriter {
       let rowid = 0;
       // One merge at the end is quicker than FTS5's many along the way.
       db.exec(
-        `INSERT INTO search (search, rank) VALUES ('automerge', 0), ('crisismerge', 1000), ('hashsize', ${2 ** 23})`,
+        `INSERT INTO search (search, rank) VALUES ('pgsz', 400), ('automerge', 0), ('crisismerge', 1000), ('hashsize', ${2 ** 23})`,
       );
       for (const { name, weight, isMainName, of } of documents.sort(
         (a, b) => b.weight - a.weight,

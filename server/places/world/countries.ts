@@ -27,6 +27,8 @@ const NICKNAMES: Partial<Record<string, string[]>> = {
   US: ['USA', 'America'],
 };
 
+export const nicknamesOf = ({ cca2 }: Country): string[] => NICKNAMES[cca2] ?? [];
+
 const nativeNames = ({ name }: Country) => Object.values(name.native).map(({ common }) => common);
 
 export const otherNamesOf = (country: Country): string[] => [
@@ -34,18 +36,12 @@ export const otherNamesOf = (country: Country): string[] => [
   ...nativeNames(country),
   ...Object.values(country.translations).map(({ common }) => common),
   ...country.altSpellings.filter((spelling) => spelling !== country.cca2),
-  ...(NICKNAMES[country.cca2] ?? []),
 ];
 
 /** What may follow a town's name to say that it is in this country. */
 export function countryWords(country: Country): string[] {
   const { cca2, name } = country;
-  const names = [
-    name.common,
-    cca2,
-    ...nativeNames(country).slice(0, 3),
-    ...(NICKNAMES[cca2] ?? []),
-  ];
+  const names = [name.common, cca2, ...nativeNames(country).slice(0, 3), ...nicknamesOf(country)];
   return [...new Set(names.flatMap(foldedWords))];
 }
 
