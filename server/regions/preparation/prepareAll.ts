@@ -1,5 +1,5 @@
 /** Brings the data folder up to date. One process prepares at a time; the others wait for it. */
-import { mkdirSync } from 'node:fs';
+import { accessSync, constants, mkdirSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -16,6 +16,16 @@ const MAX_CHILDREN = 4;
 const RETRY_MS = 200;
 
 type Options = Omit<Workshop, 'signal'>;
+
+function whyUnwritable(folder: string): string | undefined {
+  try {
+    mkdirSync(folder, { recursive: true });
+    accessSync(folder, constants.W_OK);
+    return undefined;
+  } catch (error) {
+    return (error as NodeJS.ErrnoException).code;
+  }
+}
 
 /** Stops the other steps at the first failure, and settles only when every child has gone. */
 async function runMissing(steps: readonly Step[], options: Options): Promise<void> {
@@ -42,8 +52,14 @@ export async function prepareAll(
   steps: readonly Step[],
   options: Options,
 ): Promise<Release> {
-  mkdirSync(root, { recursive: true });
   const folders = steps.map(({ folder }) => folder);
+  const refusal = whyUnwritable(root);
+  if (refusal) {
+    // A folder that was prepared elsewhere may be read-only, as in a container's image.
+    const release = holdAll(folders);
+    if (release) return release;
+    throw new Error(`The data folder ${root} cannot be written (${refusal}). Check DATA_DIR.`);
+  }
   for (let attempt = 0; ; attempt++) {
     const unlock = tryLock(path.join(root, 'preparing.lock'), 'exclusive');
     try {

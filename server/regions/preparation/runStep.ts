@@ -1,6 +1,7 @@
 import { fork } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 
 import { PARTIAL, readersLockIn } from './folders';
 import type { Job, Order, Report } from './jobs';
@@ -29,7 +30,8 @@ export async function runStep(step: Step, { script, signal, onProgress }: Worksh
   signal.throwIfAborted();
   const title = `${step.subject}: ${TASKS[step.job.kind]}`;
   onProgress(title);
-  const folder = await mkdtemp(step.folder + PARTIAL);
+  const folder = step.folder + PARTIAL + randomUUID();
+  await mkdir(folder);
   // SQLite would put the files of a large sort in the system's temporary folder.
   const child = fork(script, [String(process.pid)], {
     env: { ...process.env, SQLITE_TMPDIR: folder },

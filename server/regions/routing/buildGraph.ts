@@ -1,5 +1,7 @@
 import { execFile, type ExecFileException } from 'node:child_process';
+import { rm, symlink } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
+import path from 'node:path';
 import { promisify } from 'node:util';
 
 import { packageFile } from '@/server/regions/packageFile';
@@ -22,12 +24,16 @@ export async function buildGraph(
     // drives on the left; told to use none, on the right. Tests hold it to both.
     data_processing: { use_admin_db: drivingSide === 'left' },
   });
+  // Valhalla tells a file's format by its name, and the user's file may be called anything.
+  const link = path.join(folder, 'input.osm.pbf');
+  await symlink(extract, link);
   const program = `${process.platform}/${process.arch}/valhalla_build_tiles`;
   await promisify(execFile)(
     packageFile(ENGINE_PACKAGE, program),
-    ['--inline-config', JSON.stringify(config), extract],
+    ['--inline-config', JSON.stringify(config), link],
     { cwd: folder, maxBuffer: Infinity, signal },
   ).catch(({ stderr, code, signal: stop }: ExecFileException) => {
     throw new Error(`Valhalla stopped (${stop ?? code}). ${stderr?.trim().split('\n').at(-1)}`);
   });
+  await rm(link);
 }

@@ -64,6 +64,15 @@ function floodsStreets(water: Rings, streets: Grid): boolean {
   return wet.filter((at) => streets.isDrawnAt(at)).length > wet.length * MAX_STREET_SHARE;
 }
 
+/** Clipping fails on some tangles of nearly parallel lines. Untrimmed shapes still draw well. */
+function trimmed(shapes: Rings[], how: 'intersection' | 'difference', by: Rings[]): Rings[] {
+  try {
+    return polygonClipping[how](shapes, by);
+  } catch {
+    return shapes;
+  }
+}
+
 export function createGround(bounds: Bounds) {
   const frame = { ...bounds, east: bounds.west + lonSpanDeg(bounds) };
   const openFrame = padded(frame, OFFSHORE_M);
@@ -86,7 +95,7 @@ export function createGround(bounds: Bounds) {
     shores.forEach((line) => shoreGrid.draw(line));
     const coastal = shoreGrid.surroundings(OFFSHORE_M);
     // Islands stay out of the clipping: an archipelago has too many points for it.
-    const shown = polygonClipping.intersection(wet, coastal);
+    const shown = trimmed(wet, 'intersection', coastal);
     for (const island of islands) {
       shown.find(([outer]) => outer && encloses(outer, island))?.push(island);
     }
@@ -110,9 +119,9 @@ export function createGround(bounds: Bounds) {
       const lakes = cutLakes
         .flatMap((shores) => waterBeside(shores.map((line) => withLandOnLeft(line, streets))).shown)
         .filter((lake) => !floodsStreets(lake, streets));
-      const known = polygonClipping.union(streets.surroundings(INLAND_M), sea.coastal);
-      const mapped = polygonClipping.intersection(known, [ringOf(frame)]);
-      const mainland = polygonClipping.difference(mapped, sea.wet, lakes);
+      const known = [...streets.surroundings(INLAND_M), ...sea.coastal];
+      const mapped = trimmed([[ringOf(frame)]], 'intersection', known);
+      const mainland = trimmed(mapped, 'difference', [...sea.wet, ...lakes]);
       return {
         land: [...mainland, ...sea.islands.map((ring) => [ring])],
         water: [...sea.shown, ...lakes],

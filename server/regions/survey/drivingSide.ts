@@ -1,20 +1,25 @@
 /** Which side of the road a region drives on. */
 import { readFileSync } from 'node:fs';
 
+import min from 'lodash/min';
 import minBy from 'lodash/minBy';
+import once from 'lodash/once';
 import pointInPolygon from 'point-in-polygon-hao';
 import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 
+import { wrap180 } from '@/core/geo/angles';
 import { distanceM, type LatLon } from '@/core/geo/point';
 import { packageFile } from '@/server/regions/packageFile';
 import {
+  endsOf,
   latLonOf,
   pairOf,
   polygonsOf,
   signedAreaM2,
   type Geometry,
   type Pair,
+  type Rings,
 } from '@/server/regions/shapes/geometry';
 
 export type DrivingSide = 'left' | 'right';
@@ -26,30 +31,34 @@ const LEFT_IDS = new Set(
    612 626 654 659 660 662 670 690 702 710 716 740 748 764 772 776 780 796 798 800 826 831 832 833
    834 850 882 894`.split(/\s+/),
 );
-/** Parts of Cyprus that the world map has without a number. */
-const LEFT_NAMES = /Cyprus|Akrotiri|Dhekelia/;
+/** Territories that the world map has without a number. */
+const LEFT_NAMES = /Cyprus|Indian Ocean Ter/;
 
 /** This many more roundabouts one way than the other settle it, whatever the odd mapping slip. */
 const CLEAR_LEAD = 5;
 
+const readCountries = once(() => {
+  const text = readFileSync(packageFile('world-atlas', 'countries-50m.json'), 'utf8');
+  const world = JSON.parse(text) as Topology<{ countries: GeometryCollection<{ name: string }> }>;
+  return feature(world, world.objects.countries).features;
+});
+
+/** 0 for a point inside. */
+function distanceToM(rings: Rings, point: LatLon): number {
+  // Longitudes are taken from the polygon's own start, as some cross the date line.
+  const [[startLon]] = endsOf(endsOf(rings)[0]);
+  const unwrap = ([lon, lat]: Pair): Pair => [wrap180(lon - startLon), lat];
+  const shape = rings.map((ring) => ring.map(unwrap));
+  const at = unwrap(pairOf(point));
+  if (pointInPolygon(at, shape)) return 0;
+  return min(rings.flat().map((corner) => distanceM(point, latLonOf(corner)))) ?? Infinity;
+}
+
 /** The coarse borders leave many a seaside town offshore; it then takes the nearest country. */
 function sideOfCountry(point: LatLon): DrivingSide {
-  const text = readFileSync(packageFile('world-atlas', 'countries-10m.json'), 'utf8');
-  const world = JSON.parse(text) as Topology<{ countries: GeometryCollection<{ name: string }> }>;
-  const country = minBy(feature(world, world.objects.countries).features, ({ geometry }) => {
-    let nearestM = Infinity;
-    for (const [outer = [], ...holes] of polygonsOf(geometry as Geometry)) {
-      // A ring that crosses the date line would seem to circle the earth.
-      const spansDateLine = outer.some(
-        ([lon], index) => lon - (outer[index + 1]?.[0] ?? lon) > 180,
-      );
-      const unwrap = ([lon, lat]: Pair): Pair => [spansDateLine && lon < 0 ? lon + 360 : lon, lat];
-      const rings = [outer, ...holes].map((ring) => ring.map(unwrap));
-      if (pointInPolygon(unwrap(pairOf(point)), rings)) return 0;
-      for (const corner of outer) nearestM = Math.min(nearestM, distanceM(point, latLonOf(corner)));
-    }
-    return nearestM;
-  });
+  const country = minBy(readCountries(), ({ geometry }) =>
+    min(polygonsOf(geometry as Geometry).map((rings) => distanceToM(rings, point))),
+  );
   const isLeft =
     LEFT_IDS.has(String(country?.id)) || LEFT_NAMES.test(country?.properties.name ?? '');
   return isLeft ? 'left' : 'right';

@@ -1,0 +1,114 @@
+import { mkdirSync } from 'node:fs';
+
+import { scratchFolder } from '@/server/regions/testing/scratch';
+import { tinyTown } from '@/server/regions/testing/tinyTown';
+
+import { buildGraph } from './buildGraph';
+import { loadEngine } from './engine';
+import { openRouter } from './router';
+
+const scratch = scratchFolder();
+const hasEngine = /^(linux (x64|arm64)|darwin arm64)$/.test(`${process.platform} ${process.arch}`);
+
+/** The tiny town with a roundabout north of it, as a function from positions to routes. */
+async function routerOf(drivingSide, origin?) {
+  const town = tinyTown({ origin });
+  const circle = [
+    [400, 980],
+    [420, 1000],
+    [400, 1020],
+    [380, 1000],
+    [400, 980],
+  ];
+  const road = { highway: 'tertiary' };
+  town.way(drivingSide === 'left' ? circle.reverse() : circle, { ...road, junction: 'roundabout' });
+  town.way(
+    [
+      [400, 800],
+      [400, 980],
+    ],
+    road,
+  );
+  town.way(
+    [
+      [400, 1020],
+      [400, 1200],
+    ],
+    road,
+  );
+  town.way(
+    [
+      [420, 1000],
+      [600, 1000],
+    ],
+    road,
+  );
+  const folder = scratch();
+  mkdirSync(folder);
+  await buildGraph(town.write(scratch()), drivingSide, folder);
+  const route = openRouter(await loadEngine(), folder);
+  return (from, to, mode = 'drive', headingDeg?) =>
+    route({ from: town.at(...from), to: town.at(...to), mode, headingDeg });
+}
+
+(hasEngine ? describe : describe.skip)('routes in a region', () => {
+  let route;
+  let routeOnLeft;
+  beforeAll(async () => {
+    route = await routerOf('right');
+    routeOnLeft = await routerOf('left', { lat: 50.8, lon: -0.3 });
+  });
+  const lengthM = async (...trip) => (await route(...trip))[0].distanceM;
+
+  test.each(['drive', 'walk', 'bicycle'])('%s has steps from start to end', async (mode) => {
+    const routes = await route([50, 0], [750, 800], mode);
+    expect(routes.length).toBeLessThanOrEqual(3);
+    expect(routes[0].distanceM).toBeGreaterThan(1490);
+    expect(routes[0].distanceM).toBeLessThan(1750);
+    expect(routes[0].steps.at(0).maneuver).toBe('depart');
+    expect(routes[0].steps.at(-1).maneuver).toBe('arrive');
+  });
+
+  test('a car goes round a one-way street that a walker goes down', async () => {
+    expect(await lengthM([550, 200], [250, 200], 'walk')).toBeCloseTo(300, -1);
+    expect(await lengthM([550, 200], [250, 200])).toBeGreaterThan(600);
+  });
+
+  test('a car obeys a turn restriction', async () => {
+    expect(await lengthM([150, 600], [200, 650], 'walk')).toBeCloseTo(100, -1);
+    expect(await lengthM([150, 600], [200, 650])).toBeGreaterThan(300);
+  });
+
+  test('a turn has the lanes that the street is tagged with', async () => {
+    const [{ steps }] = await route([50, 200], [400, 300]);
+    expect(steps.find(({ maneuver }) => maneuver === 'turn-left').lanes).toEqual([
+      { maneuvers: ['turn-left'], valid: true },
+      { maneuvers: ['straight', 'turn-right'], valid: false },
+    ]);
+  });
+
+  test('a route sets out the way the traveller is moving', async () => {
+    expect(await lengthM([350, 400], [250, 400], 'drive', 270)).toBeCloseTo(100, -1);
+    expect(await lengthM([350, 400], [250, 400], 'drive', 90)).toBeGreaterThan(150);
+  });
+
+  test('a heading that no road has still gets a route', async () => {
+    expect(await lengthM([300, 200], [500, 200], 'drive', 270)).toBeCloseTo(200, -1);
+  });
+
+  test('a point at sea, or far away, has no route', async () => {
+    expect(await route([0, 0], [-900, -900])).toEqual([]);
+    expect(await route([0, 0], [0, 900_000], 'walk')).toEqual([]);
+  });
+
+  test('two regions, asked at once, each keep their own graph and driving side', async () => {
+    const sideOf = async (ask) => {
+      const [{ steps }] = await ask([400, 850], [400, 1150]);
+      return steps.find(({ maneuver }) => maneuver.startsWith('roundabout')).maneuver;
+    };
+    const asks = Array(8).fill([route, routeOnLeft]).flat();
+    expect(await Promise.all(asks.map(sideOf))).toEqual(
+      Array(8).fill(['roundabout-right', 'roundabout-left']).flat(),
+    );
+  });
+});
