@@ -46,3 +46,17 @@ it('lists once a place that Nominatim has both as a point and as an area', () =>
   const online = [place('node/1', 'Lyon'), place('relation/1', 'Lyon', { lat: 0.01 })];
   expect(refs(mergePlaces('lyon', [], online))).toEqual(['node/1']);
 });
+
+it.each(['munich', 'münchen'])('lists once a place that %s finds under two names', (text) => {
+  const bounds = { west: -0.2, south: -0.1, east: 0.2, north: 0.1 };
+  const online = [place('relation/1', 'München', { lat: 0.02, bounds })];
+  expect(mergePlaces(text, [place('town/1', 'Munich')], online)).toEqual(online);
+});
+
+it('keeps apart two neighbouring countries that one text finds', () => {
+  const country = (ref, name, lon, west, east) =>
+    place(ref, name, { kind: 'country', lon, bounds: { west, south: -5, east, north: 4 } });
+  const local = [country('country/CG', 'Republic of the Congo', 15, 11, 18.6)];
+  const online = [country('relation/1', 'Demokratische Republik Kongo', 23, 12, 31)];
+  expect(refs(mergePlaces('congo', local, online))).toEqual(['country/CG', 'relation/1']);
+});
