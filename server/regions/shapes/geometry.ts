@@ -108,3 +108,10 @@ export const ringOf = ({ west, south, east, north }: Bounds): Pair[] => [
   [west, south],
   [west, north],
 ];
+
+/** A copy of a geometry with each position moved. */
+export function moved(geometry: Geometry, move: (position: Pair) => Pair): Geometry {
+  const walk = (part: unknown[]): unknown[] =>
+    typeof part[0] === 'number' ? move(part as Pair) : (part as unknown[][]).map(walk);
+  return { type: geometry.type, coordinates: walk(geometry.coordinates) } as Geometry;
+}

@@ -104,11 +104,13 @@ function drawArea({ tags, geometry }: OsmFeature, polygons: Rings[]): StreetFeat
 }
 
 function drawLabel({ tags, geometry }: OsmFeature, polygons: Rings[]): StreetFeature | undefined {
-  const { name, 'addr:housenumber': houseNumber } = tags;
+  const { name } = tags;
   const isArea = polygons.length > 0;
   const at = () => (isArea ? labelPoint(polygons) : geometry);
   const label = name && labelOf(tags);
   if (!label) {
+    // One door may list several numbers.
+    const houseNumber = tags['addr:housenumber']?.split(/[,;]/)[0];
     if (!houseNumber) return undefined;
     const properties = { class: 'house' as const, name: houseNumber, rank: HOUSE_RANK };
     return { layer: 'label', geometry: at(), properties, minZoom: DEEPEST };
