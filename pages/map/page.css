@@ -42,8 +42,18 @@ body {
   height: 44px;
 }
 
+.label::after {
+  content: '';
+  position: absolute;
+  bottom: 4px;
+  left: calc(50% - 6px);
+  border: 6px solid transparent;
+  border-top-color: currentcolor;
+  border-bottom: 0;
+  filter: drop-shadow(0 1.5px 0.5px rgb(0 0 0 / 25%));
+}
+
 .label span {
-  position: relative;
   display: block;
   max-width: 180px;
   padding: 4px 9px;

@@ -11,7 +11,7 @@ export const LINE_PARTS = ['outline', 'fill'] as const;
 
 /** Lines widen with the roads under them. */
 const scaled = (size: number, added = 0) =>
-  byZoom([12, 0.8 * size + added], [15, size + added], [18, 1.6 * size + added]);
+  byZoom([12, 0.8 * size + added], [15, size + added], [18, 1.9 * size + added]);
 
 const outlined = (source: LineSource, look: OutlinedLine): LineLayerSpecification[] =>
   LINE_PARTS.map((part) => ({

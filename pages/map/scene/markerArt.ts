@@ -32,7 +32,8 @@ export function labelElement({ text, strong }: MapLabel): HTMLElement {
     className: strong ? 'label strong' : 'label',
   });
   const bubble = Object.assign(document.createElement('span'), { textContent: text });
-  bubble.style.background = strong ? colors.accent : colors.card;
+  element.style.color = strong ? colors.accent : colors.card;
+  bubble.style.background = element.style.color;
   bubble.style.color = strong ? colors.onAccent : colors.text;
   element.append(bubble);
   return element;

@@ -52,7 +52,7 @@ export function mapStyle(look: MapLook): StyleSpecification {
       ),
     },
     transition: { duration: 0 },
-    light: { anchor: 'viewport', position: [1.2, 300, 30], intensity: 0.18 },
+    light: { anchor: 'viewport', position: [1.15, 240, 35], intensity: 0.14 },
     sources: {
       standard: picture('standard', 3),
       terrain: picture('terrain', 3),

@@ -17,16 +17,18 @@ export const palette = {
   paved: '#EEECEA',
   building: '#E9E4DE',
   buildingEdge: '#DBD5CD',
-  buildingBlock: '#F1EDE7',
+  buildingBlock: '#E8E3DC',
 
   minorRoad: '#FFFFFF',
   minorRoadEdge: '#D6D3CF',
   secondaryRoad: '#FFF8DA',
-  secondaryRoadEdge: '#E2D3AA',
+  secondaryRoadEdge: '#DCCBA0',
   mainRoad: '#FFEEAA',
-  mainRoadEdge: '#EBC48A',
+  mainRoadEdge: '#E9BC7E',
   motorway: '#FFCC88',
   motorwayEdge: '#E9AC77',
+  tunnel: '#F5F0E4',
+  tunnelEdge: '#E0DACE',
   path: '#C9C0B4',
   rail: '#BDBAB6',
   ferry: '#6F97EC',
@@ -38,8 +40,17 @@ export const palette = {
   waterText: '#1B3C80',
   parkText: '#2F5E2A',
   peakText: '#6B4E2E',
-  halo: 'rgba(255, 255, 255, 0.9)',
+  halo: '#FFFFFF',
   imageryText: '#FFFFFF',
   imageryWaterText: '#BFD6FF',
   imageryHalo: 'rgba(0, 0, 0, 0.7)',
+} as const;
+
+/** The terrain layer brings the ground forward. */
+export const terrainCover = {
+  park: '#C8E2B0',
+  wood: '#AED398',
+  sand: '#F1E3B4',
+  rock: '#DDD3C4',
+  farm: '#E7EBC8',
 } as const;

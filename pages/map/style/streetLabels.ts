@@ -36,7 +36,7 @@ const names = (
       : { 'symbol-sort-key': ['get', 'rank'], 'text-max-width': 8, 'text-padding': 6 }),
     ...layout,
   },
-  paint: { 'text-color': color, 'text-halo-color': palette.halo, 'text-halo-width': 1.3 },
+  paint: { 'text-color': color, 'text-halo-color': palette.halo, 'text-halo-width': 1.5 },
 });
 
 const UNDER_ICON = { 'text-anchor': 'top', 'text-font': FONTS.medium, 'text-size': 11.5 } as const;
@@ -46,7 +46,17 @@ export const streetLabels: SymbolLayerSpecification[] = [
     classes: ['house'],
     minzoom: 17.2,
     color: palette.faintText,
-    layout: { 'text-size': 10, 'text-padding': 8 },
+    layout: {
+      // One door can have a long list of numbers.
+      'text-field': [
+        'slice',
+        ['get', 'name'],
+        0,
+        ['index-of', ',', ['concat', ['get', 'name'], ',']],
+      ],
+      'text-size': 10,
+      'text-padding': 8,
+    },
   }),
   names('poi', {
     classes: ['poi'],

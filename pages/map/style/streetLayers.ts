@@ -5,7 +5,7 @@ import type { LayerSpecification, LineLayerSpecification } from 'maplibre-gl';
 import type { MapLook } from '@/core/map/protocol';
 
 import { byClass, byZoom, growing, ofClass, ROUND_LINE, type Expression } from './expressions';
-import { palette } from './palette';
+import { palette, terrainCover } from './palette';
 
 export const fromStreets = (layer: string) => ({ source: 'streets', 'source-layer': layer });
 
@@ -40,6 +40,7 @@ const ROADS = {
     widths: [1.2, 2.8, 5, 12, 28, 130],
   },
 };
+const TUNNEL = { fill: palette.tunnel, edge: palette.tunnelEdge };
 const EDGE_WIDTHS = [0.5, 0.7, 1.2, 1.8, 2.2, 4];
 export const ROAD_CLASSES = Object.keys(ROADS);
 
@@ -69,14 +70,14 @@ function roads(level: 'tunnel' | 'ground' | 'bridge'): LineLayerSpecification[] 
     ],
     layout: {
       ...ROUND_LINE,
-      // A round end would draw an arc across the road that a bridge or tunnel joins.
-      ...(level !== 'ground' && (part === 'edge' || level === 'tunnel') && { 'line-cap': 'butt' }),
+      // A round end would draw an arc across the road that a bridge joins.
+      ...(level === 'bridge' && part === 'edge' && { 'line-cap': 'butt' }),
       'line-sort-key': ['index-of', ['get', 'class'], ['literal', ROAD_CLASSES]],
     },
     paint: {
-      'line-color': byClass(mapValues(ROADS, part), palette.minorRoad),
+      'line-color':
+        level === 'tunnel' ? TUNNEL[part] : byClass(mapValues(ROADS, part), palette.minorRoad),
       'line-width': roadWidth(part === 'edge'),
-      'line-opacity': level === 'tunnel' ? 0.35 : 1,
     },
   }));
 }
@@ -95,8 +96,11 @@ const track = (
   paint: { 'line-color': palette[kind], ...paint },
 });
 
-export function streetGround({ threeD }: MapLook): LayerSpecification[] {
-  const { park, wood, sand, rock, farm, built, paved } = palette;
+export function streetGround({ layer, threeD }: MapLook): LayerSpecification[] {
+  const { park, wood, sand, rock, farm, built, paved } = {
+    ...palette,
+    ...(layer === 'terrain' && terrainCover),
+  };
   const flatBuildings: LayerSpecification = {
     id: 'building',
     type: 'fill',
@@ -138,8 +142,8 @@ export function streetGround({ threeD }: MapLook): LayerSpecification[] {
     },
     { id: 'water', type: 'fill', ...fromStreets('water'), paint: { 'fill-color': palette.water } },
     track('ferry', 10, { 'line-width': 1, 'line-dasharray': [4, 3] }),
-    ...roads('tunnel'),
     ...(threeD ? [] : [flatBuildings]),
+    ...roads('tunnel'),
     track('path', 14, { 'line-width': growing([14, 0.6], [20, 5]), 'line-dasharray': [2, 1.5] }),
     ...roads('ground'),
     track('rail', 10, { 'line-width': growing([10, 0.5], [15, 1.3], [20, 5]) }),
@@ -167,6 +171,7 @@ export const raisedBuildings: LayerSpecification = {
   minzoom: BUILDING_ZOOM,
   paint: {
     'fill-extrusion-color': palette.buildingBlock,
+    'fill-extrusion-vertical-gradient': false,
     'fill-extrusion-height': byZoom([BUILDING_ZOOM, 0], [BUILDING_ZOOM + 1, ['get', 'heightM']]),
   },
 };

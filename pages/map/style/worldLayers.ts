@@ -11,6 +11,9 @@ import { palette } from './palette';
 /** From here in, a region's tiles name its towns and sights. */
 export const REGION_NAMES_ZOOM = 10;
 
+/** With the whole globe in view, a name near its edge would stick out into space. */
+const FACES_US: Expression = ['any', ['>=', ['zoom'], 2], ['<', ['distance-from-camera'], 1.075]];
+
 const from = (layer: string) => ({ source: 'world', 'source-layer': layer });
 
 export function worldGround({ layer }: MapLook): LayerSpecification[] {
@@ -64,12 +67,12 @@ export const worldBorders = ({ layer }: MapLook): LayerSpecification => ({
   ...from('border'),
   minzoom: mapZoom(PICTURE_FADES[layer][0]),
   // They are out by hundreds of metres, which would show against streets.
-  maxzoom: 12,
+  maxzoom: 11,
   layout: { 'line-join': 'round' },
   paint: {
     'line-color': byClass({ state: palette.stateBorder }, palette.border),
     'line-width': byZoom([3, byClass({ state: 0.5 }, 0.8)], [9, byClass({ state: 1 }, 1.6)]),
-    'line-opacity': byZoom([10.5, 1], [12, 0]),
+    'line-opacity': byZoom([9.5, 1], [11, 0]),
   },
 });
 
@@ -112,14 +115,13 @@ export function worldLabels({ layer, regions }: MapLook): LayerSpecification[] {
     // Always given, because a change of style can't take a zoom limit away.
     minzoom: layer === 'satellite' ? switchZoom : 0,
     maxzoom,
-    filter: ['all', hasRoom, filter],
+    filter: ['all', hasRoom, filter, ...(id === 'sea' || id === 'continent' ? [FACES_US] : [])],
     layout: {
       'text-field': ['get', 'name'],
       'text-font': FONTS.medium,
       'text-max-width': 7,
       'text-padding': 4,
-      // On the globe, names lie on the ground, or those at its edge would stick out into space.
-      'text-pitch-alignment': ['step', ['zoom'], 'map', 3, 'viewport'],
+
       'symbol-sort-key': ['get', 'rank'],
       ...layout,
     },
