@@ -33,16 +33,15 @@ export async function openLocalData({
   regionFiles,
   onProgress,
 }: DataOptions): Promise<LocalData> {
-  const root = path.resolve(dataDir, 'prepared');
   const engine = await loadEngine();
-  const plan = await planData(root, regionFiles, engine !== undefined);
+  const plan = await planData(dataDir, regionFiles, engine !== undefined);
   if (!engine) {
     onProgress(
       'The routing engine has no build for this machine. For routes, set OSM_CONTACT or OSRM_CAR_URL.',
     );
   }
   const script = path.join(__dirname, 'prepare');
-  const release = await prepareAll(root, plan.steps, { script, onProgress });
+  const release = await prepareAll(plan.root, plan.steps, { script, onProgress });
 
   const opened = plan.regions.map((region) => openRegion(region, engine));
   const places = openPlaceIndex({

@@ -21,7 +21,7 @@ const VERSIONS: Record<Job['kind'], string | number> = {
   sample: 1,
   survey: 1,
   places: PLACE_INDEX_VERSION,
-  streets: 1,
+  streets: 2,
   routes: 1,
 };
 
@@ -44,6 +44,8 @@ export interface RegionPlan {
 }
 
 export interface Plan {
+  /** The folder that holds every step's folder. */
+  root: string;
   worldPlaces: Step;
   worldTiles: Step;
   regions: RegionPlan[];
@@ -73,10 +75,11 @@ async function extractsOf(files: readonly string[]) {
 }
 
 export async function planData(
-  root: string,
+  dataDir: string,
   regionFiles: readonly string[],
   routing: boolean,
 ): Promise<Plan> {
+  const root = path.resolve(dataDir, 'prepared');
   const stepsOf =
     (owner: string, subject: string) =>
     (job: Job, input = '', after?: Step): Step => {
@@ -124,5 +127,5 @@ export async function planData(
     worldPlaces,
     worldTiles,
   ].filter((step) => step !== undefined);
-  return { worldPlaces, worldTiles, regions, steps };
+  return { root, worldPlaces, worldTiles, regions, steps };
 }

@@ -16,6 +16,8 @@ const TASKS: Record<Job['kind'], string> = {
   streets: 'cutting street tiles',
   routes: 'building the routing graph',
 };
+/** Jobs make millions of short-lived objects; with more room for them, far fewer are copied. */
+const NODE_OPTIONS = ['--max-semi-space-size=32'];
 const PROGRESS_EVERY_MS = 10_000;
 
 export interface Workshop {
@@ -32,8 +34,9 @@ export async function runStep(step: Step, { script, signal, onProgress }: Worksh
   onProgress(title);
   const folder = step.folder + PARTIAL + randomUUID();
   await mkdir(folder);
-  // SQLite would put the files of a large sort in the system's temporary folder.
   const child = fork(script, [String(process.pid)], {
+    execArgv: [...process.execArgv, ...NODE_OPTIONS],
+    // SQLite would put the files of a large sort in the system's temporary folder.
     env: { ...process.env, SQLITE_TMPDIR: folder },
   });
   const stop = () => child.kill();
