@@ -12,10 +12,7 @@ export const PICTURE_FADES: Record<MapLayer, Fade> = {
 };
 
 /** The drawn map's greens, deserts and hill shading fade to plain land. */
-export const GROUND_FADES: Record<'landcover' | 'relief', Fade> = {
-  landcover: [5, 9],
-  relief: [5, 7.5],
-};
+export const GROUND_FADE: Fade = [5, 7.5];
 
 /** From here in, people expect streets. */
 export const STREET_ZOOM = 10.5;
@@ -26,6 +23,6 @@ export type MapGap = 'streets' | 'imagery' | 'relief';
 export function gapAt(layer: MapLayer, zoom: number, inRegion: boolean): MapGap | undefined {
   if (zoom >= STREET_ZOOM && !inRegion) return 'streets';
   if (layer === 'standard') return undefined;
-  if (layer === 'terrain') return zoom >= GROUND_FADES.relief[1] ? 'relief' : undefined;
+  if (layer === 'terrain') return zoom >= GROUND_FADE[1] ? 'relief' : undefined;
   return zoom > PICTURE_FADES[layer][0] ? 'imagery' : undefined;
 }

@@ -1,21 +1,28 @@
 /** The world's shapes as short strings, to about a kilometre, for the map page to carry. */
 import { decode, encode } from '@googlemaps/polyline-codec';
+import type { Position } from 'geojson';
 
 import type { WorldShapes } from './worldTiles';
 
 const DECIMALS = 2;
 
 export interface PackedShapes {
-  water: string[][];
+  land: string[][];
+  lakes: string[][];
   borders: string[];
 }
 
-export const packShapes = ({ water, borders }: WorldShapes): PackedShapes => ({
-  water: water.map((rings) => rings.map((ring) => encode(ring, DECIMALS))),
-  borders: borders.map((line) => encode(line, DECIMALS)),
+const pack = (lines: Position[][]) => lines.map((line) => encode(line, DECIMALS));
+const unpack = (lines: string[]) => lines.map((line) => decode(line, DECIMALS));
+
+export const packShapes = ({ land, lakes, borders }: WorldShapes): PackedShapes => ({
+  land: land.map(pack),
+  lakes: lakes.map(pack),
+  borders: pack(borders),
 });
 
-export const unpackShapes = ({ water, borders }: PackedShapes): WorldShapes => ({
-  water: water.map((rings) => rings.map((ring) => decode(ring, DECIMALS))),
-  borders: borders.map((line) => decode(line, DECIMALS)),
+export const unpackShapes = ({ land, lakes, borders }: PackedShapes): WorldShapes => ({
+  land: land.map(unpack),
+  lakes: lakes.map(unpack),
+  borders: unpack(borders),
 });

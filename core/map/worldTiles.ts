@@ -9,8 +9,9 @@ export const WORLD_TILE_PATH = '/tiles/world/{z}/{x}/{y}';
 
 /** Each layer's name and its features' properties. */
 export interface WorldLayers {
-  /** Polygons: the sea and lakes. What they leave bare is land. */
-  water: Record<string, never>;
+  /** What it leaves bare is sea. A sea with the continents as holes would not triangulate. */
+  land: Record<string, never>;
+  lake: Record<string, never>;
   river: Record<string, never>;
   border: { class: 'country' | 'state' };
   /** Points. Each shows from `minZoom`, and a lower rank wins when labels collide. */
@@ -27,6 +28,7 @@ export type WorldLabel = WorldLayers['label'] & LatLon;
 /** No line or ring crosses the date line. */
 export interface WorldShapes {
   /** Polygons, each an outer ring and its holes. */
-  water: Position[][][];
+  land: Position[][][];
+  lakes: Position[][][];
   borders: Position[][];
 }

@@ -33,6 +33,7 @@ const TOWN_ZOOMS: [population: number, zoom: number][] = [
   [4e3, 7],
   [0, 8],
 ];
+const MIN_POPULATION = 1000;
 const LAST_TOWN_ZOOM = 11;
 /** At each zoom a town claims one cell of a grid this fine, which keeps the map evenly named. */
 const CELLS_ACROSS_TILE = 8;
@@ -68,7 +69,10 @@ function landmarkLabel({ name, lat, lon, kind, tier, radiusKm = 1 }: Landmark): 
 
 function townLabels(lastZoom: number): Unranked[] {
   const weightOf = ({ population, role }: Town) => population * ROLE_WEIGHTS[role];
-  const towns = readTowns().filter(({ role }) => role !== 'district');
+  const towns = readTowns().filter(
+    ({ role, population }) =>
+      role === 'capital' || (role !== 'district' && population >= MIN_POPULATION),
+  );
   const claimed = Array.from({ length: LAST_TOWN_ZOOM }, () => new Set<number>());
 
   return sortBy(towns, (town) => -weightOf(town)).flatMap((town) => {

@@ -12,14 +12,6 @@ import { cutRing } from './dateLine';
 
 type Atlas<Name extends string> = Topology<Record<Name, GeometryCollection>>;
 
-const WHOLE_WORLD = [
-  [-180, -90],
-  [180, -90],
-  [180, 90],
-  [-180, 90],
-  [-180, -90],
-];
-
 const readAtlas = <Name extends string>(name: string, file: string) =>
   JSON.parse(readFileSync(packageFile(name, file), 'utf8')) as Atlas<Name>;
 
@@ -46,11 +38,8 @@ export function readWorldShapes(scale: '10m' | '50m'): WorldShapes {
   const shores = land.flatMap((rings) => rings.slice(0, 1)).flatMap(cutRing);
   const inlandSeas = land.flatMap((rings) => rings.slice(1)).flatMap(cutRing);
   return {
-    water: [
-      [WHOLE_WORLD, ...shores],
-      ...inlandSeas.map((ring) => [ring]),
-      ...polygonsIn(readInland(), 'lakes'),
-    ],
+    land: shores.map((ring) => [ring]),
+    lakes: [...inlandSeas.map((ring) => [ring]), ...polygonsIn(readInland(), 'lakes')],
     borders: bordersIn(atlas, 'countries'),
   };
 }

@@ -6,15 +6,17 @@ import { readWorldLabels } from './worldLabels';
 import { readInlandLines, readWorldShapes } from './worldShapes';
 
 /** Raise it whenever the tiles would come out differently, so that stored ones are rebuilt. */
-export const WORLD_TILES_VERSION = 1;
+export const WORLD_TILES_VERSION = 2;
 
 export function buildWorldTiles(file: string): void {
   const writer = createTileWriter(file, WORLD_TILE_ZOOMS);
-  const { water, borders } = readWorldShapes('10m');
+  const { land, lakes, borders } = readWorldShapes('10m');
   const { rivers, stateBorders } = readInlandLines();
 
-  for (const coordinates of water) {
-    writer.add({ layer: 'water', geometry: { type: 'Polygon', coordinates }, properties: {} });
+  for (const [layer, polygons] of Object.entries({ land, lake: lakes })) {
+    for (const coordinates of polygons) {
+      writer.add({ layer, geometry: { type: 'Polygon', coordinates }, properties: {} });
+    }
   }
   for (const [layer, lines, properties] of [
     ['river', rivers, {}],

@@ -3,13 +3,13 @@ import { useStore } from 'zustand';
 
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/contexts/ServicesContext';
-import { GROUND_FADES } from '@/core/map/coverage';
+import { GROUND_FADE } from '@/core/map/coverage';
 import { space } from '@/style/tokens';
 
 /** Who made the data on the built-in map. */
 export function MapCredits() {
   const { camera } = useServices();
-  const showsPictures = useStore(camera.view, ({ zoom }) => zoom < GROUND_FADES.landcover[1]);
+  const showsPictures = useStore(camera.view, ({ zoom }) => zoom < GROUND_FADE[1]);
   return (
     <Text numberOfLines={1} maxFontSizeMultiplier={1} variant="caption" style={styles.credits}>
       {showsPictures

@@ -31,9 +31,10 @@ const names = once(() => ({
 }));
 
 const shapes = once(() => {
-  const { water, borders } = unpackShapes(embedded.shapes);
+  const { land, lakes, borders } = unpackShapes(embedded.shapes);
   return {
-    water: indexOf(water.map((coordinates) => featureOf({ type: 'Polygon', coordinates }))),
+    land: indexOf(land.map((coordinates) => featureOf({ type: 'Polygon', coordinates }))),
+    lake: indexOf(lakes.map((coordinates) => featureOf({ type: 'Polygon', coordinates }))),
     border: indexOf([
       featureOf({ type: 'MultiLineString', coordinates: borders }, { class: 'country' }),
     ]),

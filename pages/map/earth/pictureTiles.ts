@@ -17,17 +17,18 @@ import type { TileAddress } from './tileAddress';
 
 interface Recipe {
   image: EarthImage;
-  water?: boolean;
+  /** `clear` lets the drawn map's finer coast show through. */
+  water?: 'blue' | 'clear';
   borderColor?: string;
 }
 
 const RECIPES = {
-  standard: { image: 'landcover', water: true, borderColor: palette.border },
-  terrain: { image: 'relief', water: true, borderColor: palette.border },
+  standard: { image: 'landcover', water: 'blue', borderColor: palette.border },
+  terrain: { image: 'relief', water: 'blue', borderColor: palette.border },
   satellite: { image: 'satellite' },
   hybrid: { image: 'satellite', borderColor: palette.imageryBorder },
-  landcover: { image: 'landcover' },
-  relief: { image: 'relief' },
+  landcover: { image: 'landcover', water: 'clear' },
+  relief: { image: 'relief', water: 'clear' },
 } satisfies Record<string, Recipe>;
 export type Picture = keyof typeof RECIPES;
 
@@ -50,7 +51,7 @@ function project(line: Position[]): Outline {
 }
 
 const outlines = once(() => {
-  const { water, borders } = unpackShapes(embedded.shapes);
+  const { land, lakes, borders } = unpackShapes(embedded.shapes);
   const meridians = range(-165, 180, GRATICULE_STEP_DEG).map((lon) => [
     [lon, -80],
     [lon, 80],
@@ -60,7 +61,7 @@ const outlines = once(() => {
     [180, lat],
   ]);
   return {
-    water: water.flat().map(project),
+    shores: [...land, ...lakes].flat().map(project),
     borders: borders.map(project),
     graticule: [...meridians, ...parallels].map(project),
   };
@@ -129,9 +130,12 @@ export async function paintTile(picture: Picture, address: TileAddress): Promise
   }
   if (borderColor) stroke(outlines().borders, borderColor, Math.min(0.8, 0.25 + 0.2 * address.z));
   if (water) {
+    const sea = trace(outlines().shores, address, pixels);
+    sea.rect(0, 0, pixels, pixels);
+    context.globalCompositeOperation = water === 'clear' ? 'destination-out' : 'source-over';
     context.fillStyle = palette.water;
-    context.fill(trace(outlines().water, address, pixels), 'evenodd');
-    if (address.z < 3) stroke(outlines().graticule, palette.graticule, 0.5);
+    context.fill(sea, 'evenodd');
+    if (water === 'blue' && address.z < 3) stroke(outlines().graticule, palette.graticule, 0.5);
   }
   return createImageBitmap(context.canvas);
 }

@@ -75,9 +75,7 @@ function draw({ size, shapes }: Icon): ImageData {
 }
 
 export function supplyIcons(map: MapLibreMap): void {
-  const add = (name: string) =>
-    void map.addImage(name, draw(ICONS[name] ?? poiIcon(name)), { pixelRatio: PIXEL_RATIO });
-  map.setMissingStyleImageResolver(add);
-  // A background's pattern is never asked for.
-  map.once('style.load', () => add('grid'));
+  map.setMissingStyleImageResolver((name) => {
+    map.addImage(name, draw(ICONS[name] ?? poiIcon(name)), { pixelRatio: PIXEL_RATIO });
+  });
 }

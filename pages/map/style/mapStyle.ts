@@ -58,8 +58,8 @@ export function mapStyle(look: MapLook): StyleSpecification {
       terrain: picture('terrain', 3),
       satellite: picture('satellite', 3),
       hybrid: picture('hybrid', 5),
-      landcover: picture('landcover', 2),
-      relief: picture('relief', 3),
+      landcover: picture('landcover', 5),
+      relief: picture('relief', 5),
       world: { type: 'vector', tiles: ['world://{z}/{x}/{y}'], maxzoom: WORLD_TILE_ZOOMS.max },
       streets: {
         type: 'vector',

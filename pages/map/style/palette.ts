@@ -1,6 +1,7 @@
 /** The drawn map's colours. */
 export const palette = {
   land: '#F8F4F0',
+  distantLand: '#E6EED2',
   water: '#9EBDFF',
   border: '#A8A29A',
   stateBorder: '#CBC5BD',

@@ -2,7 +2,7 @@
 import type { LayerSpecification, SymbolLayerSpecification } from 'maplibre-gl';
 
 import type { Bounds } from '@/core/geo/bounds';
-import { GROUND_FADES, PICTURE_FADES, STREET_ZOOM } from '@/core/map/coverage';
+import { GROUND_FADE, PICTURE_FADES, STREET_ZOOM } from '@/core/map/coverage';
 import type { MapLook } from '@/core/map/protocol';
 
 import { byClass, byZoom, FONTS, mapZoom, ofClass, type Expression } from './expressions';
@@ -10,6 +10,9 @@ import { palette } from './palette';
 
 /** From here in, a region's tiles name its towns and sights. */
 export const REGION_NAMES_ZOOM = 10;
+
+/** Up to here the land keeps a hint of the picture's green. */
+const DISTANT_LAND_ZOOM = 6;
 
 /** With the whole globe in view, a name near its edge would stick out into space. */
 const FACES_US: Expression = ['any', ['>=', ['zoom'], 2], ['<', ['distance-from-camera'], 1.075]];
@@ -20,12 +23,20 @@ export function worldGround({ layer }: MapLook): LayerSpecification[] {
   // Further out the picture hides all this, and it would only cost frames.
   const minzoom = mapZoom(PICTURE_FADES[layer][0]);
   const ground = layer === 'terrain' ? 'relief' : 'landcover';
-  const [groundFull, groundGone] = [
-    mapZoom(GROUND_FADES[ground][0]),
-    mapZoom(GROUND_FADES[ground][1]),
-  ];
+  const [groundFull, groundGone] = [mapZoom(GROUND_FADE[0]), mapZoom(GROUND_FADE[1])];
   return [
-    { id: 'land', type: 'background', minzoom, paint: { 'background-color': palette.land } },
+    { id: 'sea', type: 'background', minzoom, paint: { 'background-color': palette.water } },
+    {
+      id: 'world-land',
+      type: 'fill',
+      ...from('land'),
+      paint: {
+        'fill-color': byZoom(
+          [DISTANT_LAND_ZOOM, palette.distantLand],
+          [DISTANT_LAND_ZOOM + 2, palette.land],
+        ),
+      },
+    },
     {
       id: 'ground-picture',
       type: 'raster',
@@ -40,9 +51,10 @@ export function worldGround({ layer }: MapLook): LayerSpecification[] {
     {
       // Where there are no streets, a grid still shows that the map moves and zooms.
       id: 'grid',
-      type: 'background',
+      type: 'fill',
+      ...from('land'),
       minzoom: mapZoom(STREET_ZOOM),
-      paint: { 'background-pattern': 'grid' },
+      paint: { 'fill-pattern': 'grid', 'fill-antialias': false },
     },
     {
       id: 'world-river',
@@ -57,7 +69,7 @@ export function worldGround({ layer }: MapLook): LayerSpecification[] {
         'line-opacity': byZoom([9, 1], [11, 0]),
       },
     },
-    { id: 'world-water', type: 'fill', ...from('water'), paint: { 'fill-color': palette.water } },
+    { id: 'world-lake', type: 'fill', ...from('lake'), paint: { 'fill-color': palette.water } },
   ];
 }
 
@@ -94,7 +106,7 @@ export function worldLabels({ layer, regions }: MapLook): LayerSpecification[] {
   const switchZoom = mapZoom((pictureFull + pictureGone) / 2);
   const onImagery = layer === 'hybrid' || layer === 'satellite';
   const ink = (drawn: string, imagery: string): string | Expression =>
-    onImagery ? byZoom([switchZoom - 0.05, imagery], [switchZoom + 0.05, drawn]) : drawn;
+    onImagery ? ['step', ['zoom'], imagery, switchZoom, drawn] : drawn;
   const hasRoom: Expression = ['<=', ['get', 'minZoom'], ['max', 0, ['zoom']]];
   const notInRegion: Expression | boolean = regions.length === 0 || [
     'any',
