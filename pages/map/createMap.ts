@@ -40,7 +40,12 @@ export function createMap(look: MapLook, app: App<MapEvent>): (command: MapComma
   window.map = map;
   supplyTiles(map);
   supplyIcons(map);
-  map.on('webglcontextlost', () => whenVisible(() => app.restart()));
+  // A lost context may never be given back, so a fresh page replaces MapLibre's own recovery.
+  const startAgain = (event: Event) => {
+    event.stopPropagation();
+    whenVisible(() => app.restart());
+  };
+  map.getContainer().addEventListener('webglcontextlost', startAgain, { capture: true });
 
   const obeyCamera = attachCamera(map, (event) => app.emit({ type: 'camera', event }));
   const lines = createSceneLines(map);

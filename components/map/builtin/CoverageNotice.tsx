@@ -8,12 +8,9 @@ import { gapAt, type MapGap } from '@/core/map/coverage';
 import { useHealth } from '@/hooks/useHealth';
 
 const TEXTS: Record<MapGap, string> = {
-  streets:
-    'No street map here. Add this area’s OpenStreetMap extract to the server, or use a Google Maps key on a phone.',
-  imagery:
-    'Satellite imagery ends at country scale, so this is the drawn map. A Google Maps key on a phone brings close-ups.',
-  relief:
-    'Relief shading ends at country scale, so this is the drawn map. A Google Maps key on a phone brings close-ups.',
+  streets: 'No street map here. It needs a region extract or a Google Maps key.',
+  imagery: 'Satellite imagery ends at country scale. Close-ups need a Google Maps key.',
+  relief: 'Relief ends at country scale. Close-ups need a Google Maps key.',
 };
 
 /** Says what the built-in map lacks at this place and zoom, and what would bring it. */

@@ -93,7 +93,7 @@ export function createSceneLines(map: MapLibreMap) {
   }
 
   return {
-    draw({ routes, connectors, turnArrow, travelledM, traveller }: Partial<MapScene>) {
+    draw: ({ routes, connectors, turnArrow, travelledM, traveller }: Partial<MapScene>) => {
       if (routes) drawRoutes(routes);
       if (connectors)
         fill(

@@ -66,7 +66,7 @@ export const streetLabels: SymbolLayerSpecification[] = [
       ...UNDER_ICON,
       'icon-image': ['concat', 'poi-', ['coalesce', ['get', 'category'], 'other']],
       'text-offset': [0, 0.7],
-      'text-padding': byZoom([15, 34], [18, 6]),
+      'text-padding': byZoom([15, 14], [18, 4]),
     },
   }),
   names('waterway', {
