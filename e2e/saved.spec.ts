@@ -47,7 +47,7 @@ test('check 10: Save a place, swipe to delete it, and undo', async ({ page }) =>
   await expect(page.getByRole('heading', { name: 'Lake view' })).toBeVisible();
 });
 
-test('a short drag with the mouse does nothing, and a long one deletes', async ({ page }) => {
+test('with a mouse, only a long drag to the left deletes', async ({ page }) => {
   await openSaved(page, manyPlaces(2));
   const [x, y] = await middleOf(row(page, 'Place 0'));
   async function dragLeft(lengthPx) {
