@@ -111,9 +111,9 @@ test('the camera follows heading-up, keeps a pinch, and yields to a pan', async 
   await gps({ ...here, speedMps: 0 });
   const following = await cameraAtRest(page);
   expect(following.pitchDeg).toBeCloseTo(55, 0);
-  expect(Math.abs(turnDeg(following.bearingDeg, bearingAt(lineOf(route), 50, 5, 20)))).toBeLessThan(
-    30,
-  );
+  expect(
+    Math.abs(turnDeg(following.bearingDeg, bearingAt(lineOf(route), 50, 10, 10))),
+  ).toBeLessThan(30);
   expect((await pointOnScreen(page, here))[1]).toBeGreaterThan(page.viewportSize().height / 2);
 
   await twoFingers(page, [180, 420], { scale: 0.4 });

@@ -170,6 +170,7 @@ test('the camera is heading-up and tilted; overview frees it, and Re-centre brin
   expect(screen.queryByRole('button', { name: 'Re-centre' })).toBeNull();
 
   await press('Overview', 'switch');
+  await wait(500);
   const overview = view();
   await go('50,0 80,0');
   expect(view()).toEqual(overview);
@@ -269,6 +270,14 @@ test('with location denied it says so, and offers the Preview', async () => {
   await press('Preview');
   await wait(3000);
   expect(region('Next turn').getByText('570 m')).toBeTruthy();
+});
+
+test('with approximate location only, it says why it is not following', async () => {
+  deviceLocation.emitFix({ ...at(300, 0, HOME), accuracyM: 2800 });
+  const { api } = await startTrip();
+  await wait(15_000);
+  expect(screen.getByText(/Check that precise location is on/)).toBeTruthy();
+  expect(api.routes).not.toHaveBeenCalled();
 });
 
 if (Platform.OS === 'android') {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -7,11 +7,12 @@ import { ZoomButtons } from '@/components/map/ZoomButtons';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { useServices } from '@/contexts/ServicesContext';
+import { useMapCover } from '@/hooks/useMapCover';
 import { layout } from '@/style/theme';
 import { colors, size, space } from '@/style/tokens';
 
 /** Room for a column of five round buttons. With less, a pinch has to do for the zoom buttons. */
-const ROOM_FOR_ZOOM_PX = 5 * (size.control + space.m) + space.m;
+const ROOM_FOR_ZOOM_PX = 5 * (size.control + space.s) + 3 * space.m;
 
 /** The buttons on the map between the banner and the trip bar. */
 export function FollowButtons() {
@@ -20,13 +21,16 @@ export function FollowButtons() {
   const overview = useStore(guidance.status, ({ showing }) => showing === 'overview');
   const following = useStore(camera.status, ({ mode }) => mode === 'trip');
   const [roomy, setRoomy] = useState(true);
+  // The whole route is fitted clear of the buttons, but the traveller stays in the middle.
+  const setCover = useMapCover('right');
+  useEffect(() => setCover(overview ? size.control : 0), [setCover, overview]);
 
   return (
     <View
       style={[layout.panel, styles.room]}
       onLayout={(event) => setRoomy(event.nativeEvent.layout.height >= ROOM_FOR_ZOOM_PX)}
     >
-      <View style={[styles.switches, roomy && styles.column]}>
+      <View style={styles.switches}>
         <CompassChip
           label={northUp ? 'Turn heading up' : 'Turn north up'}
           onPress={() => guidance.prefer({ northUp: !northUp })}
@@ -69,17 +73,19 @@ export function FollowButtons() {
 const styles = StyleSheet.create({
   room: {
     flex: 1,
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     padding: space.m,
     pointerEvents: 'box-none',
   },
+  // On a short screen they wrap into a second column rather than run under the trip bar.
   switches: {
-    flexDirection: 'row',
-    alignSelf: 'flex-end',
+    position: 'absolute',
+    inset: space.m,
+    flexWrap: 'wrap-reverse',
+    alignContent: 'flex-start',
     gap: space.s,
     pointerEvents: 'box-none',
   },
-  column: { flexDirection: 'column', gap: space.m },
   bottom: {
     flexDirection: 'row',
     alignItems: 'flex-end',

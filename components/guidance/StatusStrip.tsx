@@ -1,15 +1,22 @@
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/contexts/ServicesContext';
+import { isUsable } from '@/core/guidance/fixFilter';
 import { useTrip } from '@/hooks/useTrip';
 import { layout } from '@/style/theme';
 import { colors, size, space } from '@/style/tokens';
 
 const MESSAGES = {
   searching: { icon: 'gps-not-fixed', text: 'Waiting for your position…', offersPreview: true },
+  coarse: {
+    icon: 'gps-not-fixed',
+    text: 'Your position is too rough to follow. Check that precise location is on.',
+    offersPreview: true,
+  },
   estimated: { icon: 'gps-not-fixed', text: 'No GPS signal. Position is estimated.' },
   lost: { icon: 'gps-off', text: 'GPS signal lost. Waiting for it to return.' },
   rerouting: { icon: 'alt-route', text: 'Rerouting…' },
@@ -30,7 +37,8 @@ interface Message {
 
 /** Says why the banner can't be taken at its word just now. Otherwise it is not there. */
 export function StatusStrip() {
-  const { guidance } = useServices();
+  const { guidance, location } = useServices();
+  const coarse = useStore(location.store, ({ fix }) => fix !== null && !isUsable(fix));
   const current = useTrip((state) => ({
     trip: state.trip,
     cause: state.status === 'rerouting' ? (state.failure ?? state.status) : state.signal,
@@ -38,7 +46,9 @@ export function StatusStrip() {
   }));
   if (!current || current.cause === 'good') return null;
 
-  const { icon, text, offersPreview }: Message = MESSAGES[current.cause];
+  const waiting = current.cause === 'searching' || current.cause === 'lost';
+  const { icon, text, offersPreview }: Message =
+    MESSAGES[waiting && coarse ? 'coarse' : current.cause];
   return (
     <View style={styles.strip}>
       <Icon name={icon} size={size.rowIcon} color={colors.warningText} />

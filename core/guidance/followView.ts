@@ -55,7 +55,9 @@ export function followView(
   const atM = progress.alongM + (moving && here?.measured ? speedMps * leadS : 0);
   const point = onLine ? pointAt(ground.line, atM) : pointOf(here);
   const stays = previous && !moving && distanceM(previous.point, point) < WANDER_M;
-  const wayDeg = onLine ? bearingAt(ground.line, atM, 5, 10 + speedMps) : here.courseDeg;
+  // As far behind as ahead: a map that turned early would show a turn as straight on.
+  const armM = 5 + speedMps / 2;
+  const wayDeg = onLine ? bearingAt(ground.line, atM, armM, armM) : here.courseDeg;
 
   const wanted = zoomFor(trip.mode, speedMps, onLine ? progress.toTurnM : 0);
   const from = previous?.zoom ?? wanted;

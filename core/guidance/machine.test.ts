@@ -180,6 +180,13 @@ describe('rerouting', () => {
     expect(t.state.progress.alongM).toEqual(near(1000));
   });
 
+  test('a ferry that leaves its charted line causes no reroute', () => {
+    const steps = { 1: { maneuver: 'ferry', durationS: 600 } };
+    const t = traveller('0,0 0,100 0,2000 300,2000', { steps });
+    t.go('0,0 0,300 400,1000 0,1900 0,2000 300,2000');
+    expect(t.statuses()).toEqual(['following', 'arrived']);
+  });
+
   test('a wild fix on the route does not restart the timer', () => {
     const t = traveller(STRAIGHT).go('0,0 0,300 120,300').fix(0, 300).go('130,300 160,300');
     expect(t.state.status).toBe('rerouting');

@@ -70,6 +70,14 @@ function withProgress(state: Travelling, nowMs: number): Travelling {
   return { ...state, signal, progress: progressAt(route, steps, alongM, ground.limits.turnDoneM) };
 }
 
+/** A ferry doesn't keep to its charted line, and its passengers can't take another route. */
+function isAboard({ route, steps, progress }: Travelling, offForMs: number): boolean {
+  const step = route.steps[progress.stepIndex];
+  const intoStepM = progress.alongM - (steps.startsM[progress.stepIndex] ?? 0);
+  const carried = step?.maneuver === 'ferry' || step?.maneuver === 'train';
+  return carried && intoStepM > RULES.offRouteM && offForMs < step.durationS * 1000;
+}
+
 function rerouteIsDue(state: Travelling, here: Motion, nowMs: number): boolean {
   if (state.status === 'rerouting') {
     const { request, awaitingReply, failure } = state;
@@ -79,6 +87,7 @@ function rerouteIsDue(state: Travelling, here: Motion, nowMs: number): boolean {
   }
   const { offRoute } = state.tracking;
   if (!offRoute || nowMs - offRoute.sinceMs < RULES.rerouteAfterMs) return false;
+  if (isAboard(state, nowMs - offRoute.sinceMs)) return false;
   // Silence confirms nothing: it takes a second fix, and a recent one.
   return offRoute.fixes >= 2 && nowMs - here.timeMs <= RULES.silenceMs;
 }

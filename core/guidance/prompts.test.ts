@@ -55,7 +55,15 @@ test('arrival names the side, or what is left where the route ends short', () =>
     arrivalPrompt(traveller('0,0 0,500', options).go('0,0 0,500').state, 'metric');
   expect(said({ steps: { 1: { side: 'left' } } })).toBe('You have arrived at Museum, on the left');
   expect(said({ destination: [-200, 690] })).toBe(
-    'The route ends here. Museum is 300 metres to the north-west',
+    'The route ends here, and Museum is 300 metres to the north-west',
+  );
+});
+
+test('coordinates are not read out', () => {
+  const { state } = traveller('0,0 0,500').go('0,0 0,500');
+  const destination = { ...state.trip.destination, label: '-34.90120, -56.18620' };
+  expect(arrivalPrompt({ ...state, trip: { ...state.trip, destination } }, 'metric')).toBe(
+    'You have arrived at your destination',
   );
 });
 

@@ -2,7 +2,7 @@
 import lowerFirst from 'lodash/lowerFirst';
 
 import type { Units } from '@/core/model/settings';
-import { stepSentence, stepSoonAfter } from '@/core/route/steps';
+import { destinationName, stepSentence, stepSoonAfter } from '@/core/route/steps';
 
 import type { Arrived, Following } from './state';
 import { shortfallText, spokenDistance } from './wording';
@@ -68,10 +68,10 @@ export function nextPrompt(
 }
 
 export function arrivalPrompt({ trip, route, shortfall }: Arrived, units: Units): string {
-  const { label } = trip.destination;
+  const label = destinationName(trip.destination.label);
   if (shortfall) {
     const way = shortfallText(shortfall, (distanceM) => spokenDistance(distanceM, units));
-    return `The route ends here. ${label} is ${way}`;
+    return `The route ends here, and ${label} is ${way}`;
   }
   const side = route.steps.at(-1)?.side;
   return `You have arrived at ${label}${side ? `, on the ${side}` : ''}`;

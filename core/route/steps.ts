@@ -7,10 +7,14 @@ export function exitsRoundabout({ steps }: Route, stepIndex: number): boolean {
   return entry?.exit !== undefined && step?.maneuver === entry.maneuver && step.exit === undefined;
 }
 
+/** A destination's label, fit for a sentence: nobody wants coordinates read out. */
+export const destinationName = (label: string): string =>
+  /^-?\d+\.\d+, -?\d+\.\d+$/.test(label) ? 'your destination' : label;
+
 /** The step's sentence, with the destination called by its name. */
 export const stepSentence = (step: RouteStep, destinationLabel: string): string =>
   step.maneuver === 'arrive'
-    ? `Arrive at ${destinationLabel}${step.side ? `, on the ${step.side}` : ''}`
+    ? `Arrive at ${destinationName(destinationLabel)}${step.side ? `, on the ${step.side}` : ''}`
     : step.instruction;
 
 /** The maneuver after `turnIndex`, if it follows within `withinM`. */

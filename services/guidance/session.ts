@@ -48,7 +48,9 @@ export function runSession({ trip, alongM, feed, api, onState }: Options): Relea
       if (state.status === 'rerouting') void reroute(state, fetching.signal);
     }
     if (state !== before) onState(state);
-    if (needsFreshFix(state, feed.nowMs())) feed.askForFix();
+    // Only on a tick: asking again on each useless answer would spin.
+    const ticked = events.some(({ type }) => type === 'tick');
+    if (ticked && needsFreshFix(state, feed.nowMs())) feed.askForFix();
   }
 
   send({ type: 'start', trip, alongM, nowMs: feed.nowMs() });

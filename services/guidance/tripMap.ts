@@ -11,13 +11,15 @@ import type { Scene } from '@/services/scene';
 import { colors } from '@/style/tokens';
 
 import { TICK_MS } from './feeds';
+import type { GuidanceStatus } from './types';
 
 /** A smaller gap to the road needs no dashed line. */
 const CONNECTOR_FROM_M = 10;
 /** How far past a turn its street's name goes, clear of the arrow. */
 const LABEL_AFTER_M = 50;
+/** The room that the overview leaves below the route for the Re-centre button. */
+const RECENTRE_SHARE = 0.25;
 const STEP_ZOOM = 17.5;
-const ARRIVAL_ZOOM = 17.5;
 
 interface Options {
   scene: Scene;
@@ -60,12 +62,16 @@ export function createTripMap({ scene, camera, northUp, pace }: Options) {
   let drawn: Partial<MapScene> = {};
   let shown: Travelling | undefined;
   let view: FollowView | undefined;
-  /** A step picked from the list keeps the arrow until the traveller is shown again. */
-  let pickedStep: number | undefined;
+  let subject: GuidanceStatus['showing'] = 'traveller';
 
   function draw(parts: Partial<MapScene>) {
     drawn = { ...drawn, ...parts };
     scene.draw(parts);
+  }
+
+  /** The street's name would hide the route in any but the following view. */
+  function drawTurn(state: Travelling, turnIndex = state.progress.stepIndex + 1) {
+    draw({ ...turnParts(state, turnIndex), ...(subject !== 'traveller' && { labels: [] }) });
   }
 
   function aimCamera() {
@@ -81,12 +87,9 @@ export function createTripMap({ scene, camera, northUp, pace }: Options) {
     const { route, progress, signal, tracking } = state;
     const newRoute = route !== before?.route;
     if (newRoute) draw(routeParts(state));
-    if (
-      newRoute ||
-      (pickedStep === undefined && progress.stepIndex !== before.progress.stepIndex)
-    ) {
-      draw(turnParts(state, progress.stepIndex + 1));
-    }
+    const newStep = progress.stepIndex !== before?.progress.stepIndex;
+    // A step picked from the list keeps the arrow.
+    if (newRoute || (newStep && subject !== 'step')) drawTurn(state);
     if (!before) camera.startTrip();
 
     const moved = tracking.filter.believed !== before?.tracking.filter.believed;
@@ -113,9 +116,7 @@ export function createTripMap({ scene, camera, northUp, pace }: Options) {
           ? { ...end, bearingDeg: view.bearingDeg, glideMs: TICK_MS, estimated: false }
           : null,
     });
-    camera.endTrip();
-    if (state.shortfall) camera.fit(boundsOf([end, state.trip.destination]));
-    else camera.show({ ...pointOf(state.trip.destination), zoom: ARRIVAL_ZOOM });
+    camera.fit(boundsOf([end, state.trip.destination]));
   }
 
   return {
@@ -125,21 +126,25 @@ export function createTripMap({ scene, camera, northUp, pace }: Options) {
     },
     showTraveller() {
       if (!shown) return;
-      if (pickedStep !== undefined) draw(turnParts(shown, shown.progress.stepIndex + 1));
-      pickedStep = undefined;
+      subject = 'traveller';
+      drawTurn(shown);
       camera.startTrip();
       aimCamera();
     },
     showOverview() {
       if (!shown || !view) return;
+      subject = 'overview';
+      drawTurn(shown);
       const ahead = sliceLine(shown.ground.line, shown.progress.alongM, Infinity);
-      camera.fit(boundsOf([view.point, ...ahead, shown.trip.destination]));
+      const bounds = boundsOf([view.point, ...ahead, shown.trip.destination]);
+      const south = bounds.south - RECENTRE_SHARE * (bounds.north - bounds.south);
+      camera.fit({ ...bounds, south });
     },
     showStep(stepIndex: number) {
       const step = shown?.route.steps[stepIndex];
       if (!shown || !step) return;
-      pickedStep = stepIndex;
-      draw(turnParts(shown, stepIndex));
+      subject = 'step';
+      drawTurn(shown, stepIndex);
       camera.show({ ...pointOf(step), zoom: STEP_ZOOM });
     },
     close() {
