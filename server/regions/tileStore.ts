@@ -11,7 +11,6 @@ import { Block, type TileFeature, type Zooms } from './tiles/block';
 import { mergeTiles } from './tiles/encode';
 
 export interface TileWriter {
-  /** Within a layer, features are drawn in the order in which they were added. */
   add(feature: TileFeature): void;
   finish(): void;
 }

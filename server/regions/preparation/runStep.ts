@@ -16,8 +16,12 @@ const TASKS: Record<Job['kind'], string> = {
   streets: 'cutting street tiles',
   routes: 'building the routing graph',
 };
-/** Jobs make millions of short-lived objects; with more room for them, far fewer are copied. */
-const NODE_OPTIONS = ['--max-semi-space-size=32'];
+const NODE_OPTIONS = [
+  // Jobs make millions of short-lived objects; with more room for them, far fewer are copied.
+  '--max-semi-space-size=32',
+  // Node's default depends on the machine, and the limit on an extract's size should not.
+  '--max-old-space-size=4096',
+];
 const PROGRESS_EVERY_MS = 10_000;
 
 export interface Workshop {
@@ -34,11 +38,14 @@ export async function runStep(step: Step, { script, signal, onProgress }: Worksh
   onProgress(title);
   const folder = step.folder + PARTIAL + randomUUID();
   await mkdir(folder);
-  const child = fork(script, [String(process.pid)], {
-    execArgv: [...process.execArgv, ...NODE_OPTIONS],
+  const env = {
+    ...process.env,
+    // Not through `execArgv`: given one, `fork` also passes on --eval, and the child runs that.
+    NODE_OPTIONS: [...NODE_OPTIONS, process.env.NODE_OPTIONS].join(' '),
     // SQLite would put the files of a large sort in the system's temporary folder.
-    env: { ...process.env, SQLITE_TMPDIR: folder },
-  });
+    SQLITE_TMPDIR: folder,
+  };
+  const child = fork(script, [String(process.pid)], { env });
   const stop = () => child.kill();
   signal.addEventListener('abort', stop);
 

@@ -30,12 +30,13 @@ import {
   waterwayOf,
 } from './tagRules';
 
-export type StreetFeature = {
+type StreetFeature = {
   [Layer in keyof StreetLayers]: {
     layer: Layer;
     geometry: Geometry;
     properties: StreetLayers[Layer];
     minZoom: number;
+    order?: number;
   };
 }[keyof StreetLayers];
 
@@ -100,7 +101,9 @@ function drawArea({ tags, geometry }: OsmFeature, polygons: Rings[]): StreetFeat
   const cover = landcoverOf(tags);
   if (!cover) return undefined;
   const minZoom = zoomToShow(polygons, MIN_PX.landcover);
-  return { layer: 'landcover', geometry, properties: { class: cover }, minZoom };
+  // Largest first, so that a garden is drawn over the district around it.
+  const order = -sumBy(polygons, outerAreaM2);
+  return { layer: 'landcover', geometry, properties: { class: cover }, minZoom, order };
 }
 
 function drawLabel({ tags, geometry }: OsmFeature, polygons: Rings[]): StreetFeature | undefined {

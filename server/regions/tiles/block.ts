@@ -16,6 +16,8 @@ export interface TileFeature {
   /** The first and last tile zooms that show it; by default all do. */
   minZoom?: number;
   maxZoom?: number;
+  /** Within its layer, a feature with a lower one is drawn first. Equals keep their order. */
+  order?: number;
 }
 
 export interface Zooms {
@@ -83,6 +85,7 @@ export class Block {
         }),
       })),
     );
+    features.sort((a, b) => (a.properties.order ?? 0) - (b.properties.order ?? 0));
     return new GeoJSONVT(
       { type: 'FeatureCollection', features },
       {
