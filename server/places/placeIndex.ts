@@ -12,7 +12,7 @@ import { createTownFinder } from './world/nearestTown';
 
 export interface PlaceIndexFiles {
   worldFile: string;
-  regions: readonly { id: string; name: string; file: string; bounds: Bounds }[];
+  regions: readonly { id: string; file: string; bounds: Bounds }[];
 }
 
 export function openPlaceIndex(files: PlaceIndexFiles): PlaceIndex {
@@ -21,7 +21,11 @@ export function openPlaceIndex(files: PlaceIndexFiles): PlaceIndex {
   const regions = files.regions.map(({ id, file, bounds }) => {
     const db = openReadOnly(file);
     const spatial = createSpatialReader(db);
-    const source: Source = { ...createTextReader(db, 'region'), bounds, house: spatial.house };
+    const source: Source = {
+      ...createTextReader(db, 'region'),
+      bounds,
+      house: (street, number) => spatial.house(street, number),
+    };
     return { id, bounds, db, spatial, source };
   });
 

@@ -2,7 +2,7 @@
 import { contains } from '@/core/geo/bounds';
 import { distanceM } from '@/core/geo/point';
 import type { PlaceKind, PlaceResult } from '@/core/model/place';
-import { foldedWords } from '@/core/search/fold';
+import { fold, foldedWords } from '@/core/search/fold';
 
 type Family = 'water' | 'country' | 'state' | 'settlement' | 'street' | 'address' | 'sight';
 
@@ -37,13 +37,9 @@ export function namesOverlap(a: string, b: string): boolean {
 }
 
 /** Words that one source adds to a name and another leaves out. */
-const TITLES = new Set('the of mount mt city international airport national park'.split(' '));
+const TITLES = /^(the|mount|mt) | (city|national park|(international )?airport)$/g;
 
-const essentialName = (name: string) =>
-  foldedWords(name)
-    .filter((word) => !TITLES.has(word))
-    .sort()
-    .join(' ');
+const essentialName = (name: string) => fold(name).replace(TITLES, '').split(' ').sort().join(' ');
 
 /** Whether two places are of a sort, and close enough, to be one if their names agree. */
 export function couldBeSamePlace(a: PlaceResult, b: PlaceResult): boolean {

@@ -6,8 +6,7 @@ import { readGazetteer } from './world/gazetteer';
 import { writeTownPoints } from './world/nearestTown';
 
 /** Replaces `file`. It blocks for several seconds. */
-export function buildWorldIndex(file: string): void {
-  const gazetteer = readGazetteer();
+export function buildWorldIndex(file: string, gazetteer = readGazetteer()): void {
   const output = createDatabase(file);
   const text = createTextWriter(output.db, 'world');
   for (const entry of worldEntries(gazetteer)) text.add(entry);

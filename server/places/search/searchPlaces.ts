@@ -18,7 +18,7 @@ const MAX_WORDS = 16;
 /** A result this far behind the best one is noise. */
 const MAX_SCORE_GAP = 5;
 /** A lenient match is a guess, and is looked for only if it could nearly equal the best so far. */
-const MAX_GUESS_GAP = 1;
+const MAX_GUESS_GAP = { oneWord: 2, severalWords: 1 };
 
 /** However obscure, the place whose exact name was typed is listed by this position. */
 const EXACT_MATCH_RANK = 2;
@@ -88,10 +88,12 @@ export function searchPlaces(
   const plain: Reading = { words, openEnded: true, cost: 0 };
   const ranking: Ranking = { costs: typing ? TYPING_COSTS : SUBMITTED_COSTS, near };
 
+  const guessGap = MAX_GUESS_GAP[words.length === 1 ? 'oneWord' : 'severalWords'];
+
   const matches: Match[] = [];
   for (const pass of PASSES) {
     if (!isWorthTrying(pass, words, matches[0], ranking)) continue;
-    const minScore = (matches[0]?.score ?? -Infinity) - MAX_GUESS_GAP;
+    const minScore = (matches[0]?.score ?? -Infinity) - guessGap;
     for (const source of sources)
       matches.push(...searchSource(source, plain, pass, ranking, minScore));
     matches.sort((a, b) => b.score - a.score);
