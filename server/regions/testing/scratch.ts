@@ -12,5 +12,5 @@ export function scratchFolder() {
 
 /** Children inherit Node's options, and under Jest those hold nothing that runs TypeScript. */
 export function letChildrenRunTypeScript() {
-  process.execArgv.push('--require', 'tsx/cjs');
+  process.env.NODE_OPTIONS = `${process.env.NODE_OPTIONS ?? ''} --require tsx/cjs`;
 }
