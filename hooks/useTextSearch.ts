@@ -4,7 +4,7 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 import type { LatLon } from '@/core/geo/point';
-import { textSearchQuery } from '@/services/selection/placeQueries';
+import { type TextSearch, textSearchQuery } from '@/services/selection/placeQueries';
 
 const TYPING_PAUSE_MS = 300;
 
@@ -12,18 +12,15 @@ const TYPING_PAUSE_MS = 300;
  * Suggestions after a pause in typing, or the full search at once when submitted. Each text has
  * its own query, so a slow reply can't replace a newer one. Null text asks for nothing.
  */
-export function useTextSearch(text: string | null, submitted: boolean, near: LatLon) {
+export function useTextSearch(text: string | null, submitted: boolean, { lat, lon }: LatLon) {
   const { api } = useServices();
-  const [pausedText, setPausedText] = useState<string | null>(null);
-  const afterPause = useMemo(() => debounce(setPausedText, TYPING_PAUSE_MS), []);
+  const [search, setSearch] = useState<TextSearch | null>(null);
+  const afterPause = useMemo(() => debounce(setSearch, TYPING_PAUSE_MS), []);
   useEffect(() => {
-    afterPause(text);
+    afterPause(text === null ? null : { text, submitted, near: { lat, lon } });
+    if (submitted || text === null) afterPause.flush();
     return () => afterPause.cancel();
-  }, [afterPause, text]);
+  }, [afterPause, text, submitted, lat, lon]);
 
-  return useQuery({
-    ...textSearchQuery(api, { text: text ?? '', near, submitted }),
-    enabled: text !== null && (submitted || text === pausedText),
-    placeholderData: keepPreviousData,
-  });
+  return useQuery({ ...textSearchQuery(api, search), placeholderData: keepPreviousData });
 }

@@ -46,11 +46,18 @@ export function NearbyDrawer({ search }: { search: NearbySearch }) {
         </View>
       )}
       <Drawer label="Nearby places" maxShare={MAX_SHARE} onClose={close}>
-        <DrawerHeader title={CATEGORY_LOOKS[search.category].label} onClose={close} />
         <View style={styles.list}>
           <NearbyList
             search={search}
-            title="In this area"
+            heading={({ summary, loading }) => (
+              <View style={styles.header}>
+                <DrawerHeader
+                  title={CATEGORY_LOOKS[search.category].label}
+                  subtitle={loading ? 'Searching…' : summary}
+                  onClose={close}
+                />
+              </View>
+            )}
             onRegion={({ center }) => searchAround(center)}
             onPick={(place) => selection.pick(place)}
             onRoute={({ name, lat, lon }) => routeTo({ label: name, lat, lon })}
@@ -63,5 +70,6 @@ export function NearbyDrawer({ search }: { search: NearbySearch }) {
 
 const styles = StyleSheet.create({
   offer: { alignItems: 'center', paddingTop: size.bar + 2 * space.m },
+  header: { paddingHorizontal: space.l },
   list: { marginHorizontal: -space.l },
 });

@@ -1,15 +1,13 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { TRAVEL_MODES, type TravelMode } from '@/core/model/route';
+import { useScreenRoom } from '@/hooks/useScreenRoom';
 import { colors, radius, size, space } from '@/style/tokens';
 
 import { MODE_LOOKS } from './modeLooks';
-
-/** Four icons with their labels beside them need this much, at the normal text size. */
-const ROOMY_WIDTH_PX = 360;
 
 interface Props {
   mode: TravelMode;
@@ -17,8 +15,7 @@ interface Props {
 }
 
 export function ModeSelector({ mode, onSelect }: Props) {
-  const { width, fontScale } = useWindowDimensions();
-  const roomy = width / fontScale >= ROOMY_WIDTH_PX;
+  const roomy = !useScreenRoom().narrow;
   return (
     <View role="radiogroup" aria-label="Travel mode" style={styles.modes}>
       {TRAVEL_MODES.map((option) => {

@@ -8,6 +8,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/contexts/ServicesContext';
+import type { RegionInfo } from '@/core/api/replies';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useHealth } from '@/hooks/useHealth';
 import type { PlannedRoutes } from '@/hooks/usePlannedRoutes';
 import { type EndName, placeEnd, type Plan, standInOrigin } from '@/services/planner/plan';
@@ -28,6 +30,7 @@ interface Props {
 
 export function PlanStatus({ plan, planned, onSearch, onUseMap }: Props) {
   const { planner, camera } = useServices();
+  const navigation = useAppNavigation();
   const health = useHealth();
   const { origin, destination, mode, savedTrip } = plan;
   const [from, to] = [origin?.point, destination?.point];
@@ -38,7 +41,7 @@ export function PlanStatus({ plan, planned, onSearch, onUseMap }: Props) {
       <Action label="Choose on map" onPress={() => onUseMap(name)} />
     </>
   );
-  const standIn = health && to && standInOrigin(health, mode, to, camera.view.getState().center);
+  const standIn = health && to && standInOrigin(health, mode, to);
   const standInButton = standIn && (
     <Button
       label={`Route from ${standIn.label}`}
@@ -96,12 +99,21 @@ export function PlanStatus({ plan, planned, onSearch, onUseMap }: Props) {
       </Message>
     );
   }
-  if (gap)
+  if (gap) {
+    const regions = health.regions.filter(({ routing }) => routing);
+    const visit = ({ center }: RegionInfo) => {
+      navigation.navigate('Map');
+      camera.show({ ...center, kind: 'district' });
+    };
     return (
       <Message text={NO_ROUTES} hint={gap}>
-        {standInButton}
+        {standInButton ||
+          regions.map((region) => (
+            <Action key={region.id} label={`Try ${region.name}`} onPress={() => visit(region)} />
+          ))}
       </Message>
     );
+  }
   if (planned.status === 'failed') {
     return (
       <Message text="You're offline">

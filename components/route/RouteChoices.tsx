@@ -1,19 +1,17 @@
 import minBy from 'lodash/minBy';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatDistance, formatDuration } from '@/core/format/measures';
 import type { Route } from '@/core/model/route';
+import { useScreenRoom } from '@/hooks/useScreenRoom';
 import { useUnits } from '@/hooks/useUnits';
 import { layout } from '@/style/theme';
 import { colors, radius, size, space } from '@/style/tokens';
 
 import { RouteFigures } from './RouteFigures';
-
-/** On a shorter screen, at the normal text size, rows would leave no map to see. */
-const TALL_SCREEN_PX = 740;
 
 interface Props {
   routes: readonly Route[];
@@ -33,11 +31,10 @@ function describe(route: Route, routes: readonly Route[]): string {
     .join(' · ');
 }
 
-/** The choices as rows, or side by side where the screen is short. */
+/** The choices as rows, or side by side where rows would leave no map to see. */
 export function RouteChoices({ routes, chosen, onChoose, onSteps }: Props) {
   const units = useUnits();
-  const { height, fontScale } = useWindowDimensions();
-  const sideBySide = routes.length > 1 && height / fontScale < TALL_SCREEN_PX;
+  const sideBySide = useScreenRoom().short && routes.length > 1;
   const steps = (
     <Button tone="plain" icon="list" label="Steps" onPress={onSteps} style={styles.steps} />
   );

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SaveTripDialog } from '@/components/saved/SaveTripDialog';
 import { Button } from '@/components/ui/Button';
@@ -7,13 +7,11 @@ import type { IconName } from '@/components/ui/Icon';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Route, Waypoint } from '@/core/model/route';
 import { usePlaceName } from '@/hooks/usePlaceName';
+import { useScreenRoom } from '@/hooks/useScreenRoom';
 import { useStartTrip } from '@/hooks/useStartTrip';
 import { tripDraft } from '@/services/guidance/tripDraft';
 import { type CompletePlan, routedMode } from '@/services/planner/plan';
 import { space } from '@/style/tokens';
-
-/** Three buttons with their icons need this much, at the normal text size. */
-const ROOMY_WIDTH_PX = 380;
 
 /** "My location" means nothing once the trip is saved, so such an end goes by its address. */
 function useWaypoint({ label, source, point }: CompletePlan['origin']): Waypoint {
@@ -25,19 +23,18 @@ function useWaypoint({ label, source, point }: CompletePlan['origin']): Waypoint
 export function TripActions({ plan, route }: { plan: CompletePlan; route: Route }) {
   const { guidance } = useServices();
   const start = useStartTrip();
-  const { width, fontScale } = useWindowDimensions();
+  const { narrow } = useScreenRoom();
   const [saving, setSaving] = useState(false);
   const [starting, setStarting] = useState(false);
   const origin = useWaypoint(plan.origin);
   const destination = useWaypoint(plan.destination);
   const trip = { route, mode: routedMode(plan.mode), origin, destination };
-  const roomy = width / fontScale >= ROOMY_WIDTH_PX;
   // Someone who is far from anywhere covered has no use for guidance.
   const previewFirst = plan.origin.source === 'standIn';
   const emphasis = (main: boolean, icon: IconName) =>
     ({
       tone: main ? 'filled' : 'outlined',
-      icon: main || roomy ? icon : undefined,
+      icon: main || !narrow ? icon : undefined,
       style: [styles.action, main && styles.main],
     }) as const;
 

@@ -1,10 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TONES } from '@/components/ui/tones';
 import { Touchable } from '@/components/ui/Touchable';
 import { CATEGORIES, type Category } from '@/core/model/place';
+import { useScreenRoom } from '@/hooks/useScreenRoom';
 import { colors, radius, size, space } from '@/style/tokens';
 
 import { CATEGORY_LOOKS } from './placeLooks';
@@ -15,7 +16,8 @@ interface Props {
 }
 
 export function CategoryChips({ selected, onSelect }: Props) {
-  return (
+  const { short } = useScreenRoom();
+  const chips = (
     <View style={styles.chips}>
       {CATEGORIES.map((category) => {
         const { label, icon, color } = CATEGORY_LOOKS[category];
@@ -35,6 +37,17 @@ export function CategoryChips({ selected, onSelect }: Props) {
         );
       })}
     </View>
+  );
+  // Four rows of chips would push a short screen's results out of sight.
+  if (!selected || !short) return chips;
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+    >
+      {chips}
+    </ScrollView>
   );
 }
 

@@ -13,39 +13,31 @@ import { useUnits } from '@/hooks/useUnits';
 import { nearbyQuery, type NearbySearch } from '@/services/selection/placeQueries';
 
 import { HOW_TO_COVER, NO_PLACES } from './emptyTexts';
-import { ListHeading } from './ListHeading';
 import { type PlaceActions, PlaceRow } from './PlaceRow';
 
 interface Props extends PlaceActions {
   search: NearbySearch;
-  /** Says what the search is centred on. */
-  title: string;
+  /** What goes above the rows. There is a `summary` once there are any. */
+  heading: (state: { summary?: string; loading: boolean }) => ReactNode;
   /** Offered when the backend has nothing around the centre. */
   onRegion: (region: RegionInfo) => void;
-  /** Shown above the rows, when there are any. */
-  children?: ReactNode;
 }
 
-export function NearbyList({ search, title, onRegion, children, ...actions }: Props) {
+export function NearbyList({ search, heading, onRegion, ...actions }: Props) {
   const { api } = useServices();
   const health = useHealth();
   const units = useUnits();
   const { data, isError, isFetching, refetch } = useQuery(nearbyQuery(api, search));
   const places = data?.places ?? [];
+  const summary =
+    data && places.length > 0
+      ? `${places.length} within ${formatDistance(data.radiusM, units)} · nearest first`
+      : undefined;
   const uncovered = health && !coversNearby(health, search.center);
 
   return (
     <>
-      <ListHeading
-        title={title}
-        loading={isFetching}
-        detail={
-          data && places.length > 0
-            ? `${places.length} within ${formatDistance(data.radiusM, units)}`
-            : undefined
-        }
-      />
-      {places.length > 0 && children}
+      {heading({ summary, loading: isFetching })}
       {places.map((place) => (
         <PlaceRow key={place.placeRef} place={place} from={search.center} {...actions} />
       ))}

@@ -56,14 +56,22 @@ export function NearbyResults({ category, onShowOnMap, ...actions }: Props) {
       </View>
       <NearbyList
         search={search}
-        title={area.title}
+        heading={({ summary, loading }) => (
+          <>
+            <ListHeading title={area.title} detail={summary} loading={loading} />
+            {summary && onShowOnMap && (
+              <Button
+                tone="plain"
+                icon="map"
+                label="Show on map"
+                onPress={() => onShowOnMap(search)}
+              />
+            )}
+          </>
+        )}
         onRegion={({ center, name }) => choose({ point: center, title: `In ${name}` })}
         {...actions}
-      >
-        {onShowOnMap && (
-          <Button tone="plain" icon="map" label="Show on map" onPress={() => onShowOnMap(search)} />
-        )}
-      </NearbyList>
+      />
     </>
   );
 }

@@ -4,6 +4,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { formatDistance } from '@/core/format/measures';
 import { distanceM, type LatLon } from '@/core/geo/point';
+import { useScreenRoom } from '@/hooks/useScreenRoom';
 import { useUnits } from '@/hooks/useUnits';
 import type { ShownPlace } from '@/services/selection/createSelection';
 import { radius, size } from '@/style/tokens';
@@ -28,13 +29,15 @@ interface Props extends PlaceActions {
 
 export function PlaceRow({ place, from, query, look = lookOf(place), onPick, onRoute }: Props) {
   const units = useUnits();
+  const { narrow } = useScreenRoom();
+  const distance = from && formatDistance(distanceM(from, place), units);
   return (
     <ListRow
       icon={look.icon}
       iconColor={look.color}
       title={query ? <MatchedText name={place.name} query={query} /> : place.name}
-      subtitle={place.address}
-      detail={from && formatDistance(distanceM(from, place), units)}
+      subtitle={[narrow && distance, place.address].filter(Boolean).join(' · ')}
+      detail={narrow ? undefined : distance}
       onPress={() => onPick(place)}
       actions={
         onRoute && (

@@ -33,6 +33,7 @@ export function SearchField({ ref, label, text, onChange, onSubmit, onClear, onB
         value={text}
         onChangeText={onChange}
         onSubmitEditing={onSubmit}
+        selectTextOnFocus
         enterKeyHint="search"
         autoCapitalize="none"
         autoComplete="off"

@@ -1,6 +1,12 @@
 /** The one search, which serves the Search tab and both of the Route tab's fields. */
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet, type TextInput } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  type TextInput,
+} from 'react-native';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
@@ -14,6 +20,7 @@ import { useHealth } from '@/hooks/useHealth';
 import type { ShownPlace } from '@/services/selection/createSelection';
 import type { NearbySearch } from '@/services/selection/placeQueries';
 import { type SearchCenter, suggestionCenter } from '@/services/selection/searchCenter';
+import { layout } from '@/style/theme';
 import { space } from '@/style/tokens';
 
 import { CategoryChips } from './CategoryChips';
@@ -35,7 +42,7 @@ const tidy = (text: string) => text.trim().replace(/\s+/g, ' ');
 interface Props extends PlaceActions {
   /** The field's name and placeholder. */
   label: string;
-  /** An empty field takes the keyboard each time this turns true. */
+  /** Each time this turns true the field takes the keyboard, unless there are results to read. */
   active?: boolean;
   onBack?: () => void;
   onShowOnMap?: (search: NearbySearch) => void;
@@ -57,7 +64,8 @@ export function SearchPanel(props: Props) {
   const coordinates = parseCoordinates(query);
   const tooLong = !coordinates && query.length > MAX_QUERY_LENGTH;
 
-  const takeKeyboard = useEffectEvent(() => search.type === 'none' && field.current?.focus());
+  const typing = search.type === 'none' || (search.type === 'text' && !search.submitted);
+  const takeKeyboard = useEffectEvent(() => typing && field.current?.focus());
   useEffect(() => {
     if (active) takeKeyboard();
     else field.current?.blur();
@@ -141,28 +149,29 @@ export function SearchPanel(props: Props) {
   }
 
   return (
-    <Page>
-      <SearchField
-        ref={field}
-        label={label}
-        text={fieldText(search)}
-        onChange={(text) => searchText(text, false)}
-        onSubmit={submitField}
-        onClear={() => {
-          run({ type: 'none' });
-          field.current?.focus();
-        }}
-        onBack={onBack}
-      />
-      <ScrollView
-        ref={list}
-        automaticallyAdjustKeyboardInsets
-        keyboardShouldPersistTaps="handled"
-        onScrollBeginDrag={Keyboard.dismiss}
-      >
-        {results()}
-      </ScrollView>
-    </Page>
+    <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+      <Page>
+        <SearchField
+          ref={field}
+          label={label}
+          text={fieldText(search)}
+          onChange={(text) => searchText(text, false)}
+          onSubmit={submitField}
+          onClear={() => {
+            run({ type: 'none' });
+            field.current?.focus();
+          }}
+          onBack={onBack}
+        />
+        <ScrollView
+          ref={list}
+          keyboardShouldPersistTaps="handled"
+          onScrollBeginDrag={Keyboard.dismiss}
+        >
+          {results()}
+        </ScrollView>
+      </Page>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -32,8 +32,8 @@ interface Props extends PlaceActions {
 
 function coverageHint({ regions, online }: Health): string | undefined {
   if (online.search) return undefined;
-  const names = regions.map(({ name }) => name).join(', ');
-  return `Streets and addresses are known ${names ? `only in ${names}` : 'nowhere yet'}. ${HOW_TO_COVER}`;
+  const names = regions.map(({ name }) => name).join(' and ');
+  return names ? `Streets and addresses are known only in ${names}. ${HOW_TO_COVER}` : HOW_TO_COVER;
 }
 
 /** What matches the typed text: on the device at once, and from the backend after a pause. */
@@ -54,7 +54,7 @@ export function TextResults({ query, submitted, center, onSubmit, onCategory, ..
   const places = answer?.places.filter((place) => !local.some((own) => isSamePlace(own, place)));
   const category = categoryFor(query);
   // With an online service, the full search may still find what the suggestions did not.
-  const conclusive = answer?.search.submitted ? !answer.partial : !health?.online.search;
+  const conclusive = answer?.submitted ? !answer.partial : !health?.online.search;
   const foundNothing = conclusive && !category && places?.length === 0 && local.length === 0;
   const row = { query, from: center.point, ...actions };
 

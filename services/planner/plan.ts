@@ -40,6 +40,8 @@ export const placeEnd = (place: Waypoint): RouteEnd => ({
 /** Transit has no coverage of its own, so it goes by that of the walk to the stop. */
 export const routedMode = (mode: TravelMode): RoutedMode => (mode === 'transit' ? 'walk' : mode);
 
+export const MAP_CENTRE = 'Map centre';
+
 /** Closer than this to the destination, a stand-in would make no route worth showing. */
 const MIN_STAND_IN_M = 400;
 
@@ -51,9 +53,9 @@ export function standInOrigin(
   health: Health,
   mode: TravelMode,
   destination: LatLon,
-  mapCenter: LatLon,
+  mapCenter?: LatLon,
 ): Waypoint | undefined {
-  const candidates = [{ label: 'Map centre', ...mapCenter }];
+  const candidates = mapCenter ? [{ label: MAP_CENTRE, ...mapCenter }] : [];
   const region = regionAt(health, destination);
   if (region) {
     candidates.push(

@@ -3,29 +3,34 @@ import { queryOptions, skipToken } from '@tanstack/react-query';
 import type { NearbyRequest, SearchRequest } from '@/core/api/requests';
 import { type LatLon, pointOf } from '@/core/geo/point';
 import { MAX_NEARBY_RESULTS } from '@/core/model/place';
-import type { PlacesApi, SearchAnswer } from '@/services/api/PlacesApi';
+import type { PlacesApi } from '@/services/api/PlacesApi';
 
 const NEARBY_RADIUS_M = 1500;
 const WIDE_RADIUS_M = 5000;
 
 export type NearbySearch = Omit<NearbyRequest, 'radiusM'>;
 
-interface TextSearch extends SearchRequest {
+export interface TextSearch extends SearchRequest {
   /** False while the user is typing, when only suggestions may be asked for. */
   submitted: boolean;
 }
 
-/** The answer carries its search, since it stays on show while the next one loads. */
-export const textSearchQuery = (api: PlacesApi, search: TextSearch) =>
+/** The answer says how it was asked for, since it stays on show while the next one loads. */
+async function findText(
+  api: PlacesApi,
+  { submitted, ...request }: TextSearch,
+  signal: AbortSignal,
+) {
+  const answer = submitted
+    ? await api.search(request, signal)
+    : { places: await api.autocomplete(request, signal), partial: false };
+  return { ...answer, submitted };
+}
+
+export const textSearchQuery = (api: PlacesApi, search: TextSearch | null) =>
   queryOptions({
     queryKey: ['search', search],
-    async queryFn({ signal }): Promise<SearchAnswer & { search: TextSearch }> {
-      const { submitted, ...request } = search;
-      const answer = submitted
-        ? await api.search(request, signal)
-        : { places: await api.autocomplete(request, signal), partial: false };
-      return { ...answer, search };
-    },
+    queryFn: search ? ({ signal }) => findText(api, search, signal) : skipToken,
   });
 
 async function findNearby(api: PlacesApi, search: NearbySearch, signal: AbortSignal) {
