@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ComponentProps, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SaveTripDialog } from '@/components/saved/SaveTripDialog';
@@ -31,12 +31,11 @@ export function TripActions({ plan, route }: { plan: CompletePlan; route: Route 
   const trip = { route, mode: routedMode(plan.mode), origin, destination };
   // Someone who is far from anywhere covered has no use for guidance.
   const previewFirst = plan.origin.source === 'standIn';
-  const emphasis = (main: boolean, icon: IconName) =>
-    ({
-      tone: main ? 'filled' : 'outlined',
-      icon: main || !narrow ? icon : undefined,
-      style: [styles.action, main && styles.main],
-    }) as const;
+  const emphasis = (main: boolean, icon: IconName): Partial<ComponentProps<typeof Button>> => ({
+    tone: main ? 'filled' : 'outlined',
+    icon: main || !narrow ? icon : undefined,
+    style: [styles.action, main && styles.main],
+  });
 
   return (
     <View style={styles.actions}>
