@@ -12,6 +12,8 @@ export default defineConfig({
   forbidOnly: true,
   reporter: 'list',
   use: {
+    // The global setup has set this by the time that a worker reads the config.
+    baseURL: process.env.E2E_URL,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: 'en-GB',

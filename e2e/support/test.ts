@@ -9,8 +9,6 @@ export const MONTEVIDEO = { lat: -34.9065, lon: -56.1998 };
 const BROWSER_NOISE = /GL Driver Message|swiftshader|Failed to load resource/;
 
 export const test = base.extend({
-  baseURL: async ({}, provide) => provide(process.env.E2E_URL),
-
   /** Fails the test on any console error or warning, and on any request that leaves loopback. */
   page: async ({ page }, provide) => {
     const complaints = [];
