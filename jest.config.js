@@ -9,6 +9,8 @@ const ES_MODULES = [
   'cookie',
   'content-disposition',
   'd3-[a-z]+',
+  'flatbush',
+  'flatqueue',
   'internmap',
   'kdbush',
   'osm-pbf-parser-node',

@@ -1,4 +1,5 @@
 /** Sorts the ways and houses that share a street name into the separate streets that they form. */
+import Flatbush from 'flatbush';
 import minBy from 'lodash/minBy';
 
 import type { Bounds } from '@/core/geo/bounds';
@@ -6,6 +7,8 @@ import { gapM } from '@/server/places/extent';
 
 /** A street can be broken by a square, a park or a railway and still be the same street. */
 const STREET_GAP_M = 800;
+/** The index measures in degrees, so its nearest few are measured again in metres. */
+const CANDIDATES = 8;
 
 export interface Group<Part> {
   bounds: Bounds;
@@ -41,11 +44,19 @@ export function groupByNearness<Part extends { bounds: Bounds }>(
   return groups;
 }
 
-/** The nearest of `boxes`, if any is within a street's gap. */
-export function nearestBox<Box extends { bounds: Bounds }>(
+/** Finds the nearest of `boxes`, if any is within a street's gap. A common name has thousands. */
+export function nearestBoxFinder<Box extends { bounds: Bounds }>(
   boxes: readonly Box[],
-  to: Bounds,
-): Box | undefined {
-  const nearest = minBy(boxes, ({ bounds }) => gapM(bounds, to));
-  return nearest && gapM(nearest.bounds, to) <= STREET_GAP_M ? nearest : undefined;
+): (to: Bounds) => Box | undefined {
+  if (boxes.length === 0) return () => undefined;
+  const index = new Flatbush(boxes.length);
+  for (const { bounds } of boxes) index.add(bounds.west, bounds.south, bounds.east, bounds.north);
+  index.finish();
+  return (to) => {
+    const candidates = index
+      .neighbors(to.west, to.south, CANDIDATES)
+      .flatMap((at) => boxes[at] ?? []);
+    const nearest = minBy(candidates, ({ bounds }) => gapM(bounds, to));
+    return nearest && gapM(nearest.bounds, to) <= STREET_GAP_M ? nearest : undefined;
+  };
 }

@@ -21,7 +21,7 @@ import { contextWords, latinSpellings, otherNamesIn, withLatinSpellings } from '
 import { streetWeight } from './prominence';
 import { footprintOf, footprintOfLines } from './shape';
 import { boxValues, type HouseRow, type RoadRow } from './spatial';
-import { groupByNearness, nearestBox } from './streetGroups';
+import { groupByNearness, nearestBoxFinder } from './streetGroups';
 
 interface Way {
   placeRef: string;
@@ -129,7 +129,8 @@ export function createStreetWriter(db: Database, text: TextWriter) {
         : stretches.flatMap((stretch) =>
             stretch.ways.map(({ bounds }) => ({ ...stretch, bounds })),
           );
-    for (const house of houses) (nearestBox(homes, house.bounds)?.houses ?? strays).push(house);
+    const homeNear = nearestBoxFinder(homes);
+    for (const house of houses) (homeNear(house.bounds)?.houses ?? strays).push(house);
     return [
       ...stretches,
       ...groupByNearness(strays).map(({ bounds, parts }) => ({
