@@ -5,7 +5,8 @@ import { z } from 'zod';
 import type { BuildSettings } from './config/build';
 
 const APP_ID = 'org.worldmapviewer.app';
-const SPACE_COLOR = '#0A1326';
+/** `colors.accent`, which the icon is drawn for. Expo can't load other TypeScript from here. */
+const ICON_GROUND = '#0066D6';
 
 /** An empty line in `.env` means the same as none. */
 const optional = <Schema extends z.ZodType>(schema: Schema) =>
@@ -82,7 +83,7 @@ export default function configure(): ExpoConfig {
     },
     android: {
       package: APP_ID,
-      adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: SPACE_COLOR },
+      adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: ICON_GROUND },
       // Expo's template and expo-sensors ask for these; the app uses none of them.
       blockedPermissions: [
         'android.permission.ACTIVITY_RECOGNITION',

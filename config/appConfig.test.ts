@@ -2,6 +2,7 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
 import configure from '@/app.config';
+import { colors } from '@/style/tokens';
 
 const KEYS = { GOOGLE_MAPS_ANDROID_KEY: 'android-key', GOOGLE_MAPS_IOS_KEY: 'ios-key' };
 
@@ -96,6 +97,10 @@ test('the app learns which maps it has, but not the keys', () => {
     googleMaps: { android: false, ios: true },
     globe: false,
   });
+});
+
+test("Android's icon has the ground that it was drawn for", () => {
+  expect(configureWith({}).android.adaptiveIcon.backgroundColor).toBe(colors.accent);
 });
 
 test.each([
