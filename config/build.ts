@@ -1,5 +1,5 @@
 /** The settings that were read when the app was built; `app.config.ts` checks and passes them. */
-import Constants from 'expo-constants';
+import Constants, { ExecutionEnvironment } from 'expo-constants';
 import { Platform } from 'react-native';
 
 export interface BuildSettings {
@@ -15,7 +15,10 @@ const settings = Constants.expoConfig?.extra as Partial<BuildSettings> | undefin
 export const backendUrl: string =
   settings?.backendUrl ?? (Platform.OS === 'web' ? location.origin : 'http://localhost:8080');
 
-export const hasGoogleMap: boolean = Platform.select({ ...settings?.googleMaps }) ?? false;
+/** Expo Go was not built with our key, and would show a blank map. */
+export const hasGoogleMap: boolean =
+  Constants.executionEnvironment !== ExecutionEnvironment.StoreClient &&
+  (Platform.select({ ...settings?.googleMaps }) ?? false);
 
 /** The built-in map can be left out only where Google's is there to take its place. */
 export const hasBuiltInMap: boolean = !hasGoogleMap || settings?.globe !== false;
