@@ -40,6 +40,7 @@ export function embeddedPage(name: PageName) {
   return {
     /** What the app has sent to this copy, oldest first. */
     commands: view.commands,
+    baseUrl: view.props.source.baseUrl as string,
     load: () => post({ kind: 'ready' }),
     emit: (event) => post({ kind: 'event', event }),
     askForRestart: () => post({ kind: 'restart' }),

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 
 import { backendUrl } from '@/config/build';
+import { pagePath } from '@/core/bridge/pages';
 
 import pages from './pages.generated.json';
 import { usePageBridge, type EmbeddedPageProps } from './usePageBridge';
@@ -10,11 +11,14 @@ import { usePageBridge, type EmbeddedPageProps } from './usePageBridge';
 /** Any other origin would be handed to the system's browser before we could refuse it. */
 const EVERY_ORIGIN = ['*'];
 
-/** Fills its parent with one of the pages under `pages/`, whose origin is the backend's. */
+/** Fills its parent with one of the pages under `pages/`, as if the backend had served it. */
 export function EmbeddedPage<Command, Event>(props: EmbeddedPageProps<Command, Event>) {
   const { page, title } = props;
   const webView = useRef<WebView>(null);
-  const source = useMemo(() => ({ html: pages[page], baseUrl: backendUrl }), [page]);
+  const source = useMemo(
+    () => ({ html: pages[page], baseUrl: `${backendUrl}/${pagePath(page)}` }),
+    [page],
+  );
   const { copy, ready, receive, restart } = usePageBridge(props, (json) =>
     webView.current?.injectJavaScript(`window.postMessage(${JSON.stringify(json)}, '*'); true;`),
   );

@@ -13,7 +13,8 @@ const RETRY_S = 10;
 const UNREACHABLE = 'The backend did not send the tile.';
 
 async function download(path: string, address: TileAddress, { signal }: AbortController) {
-  const reply = await fetch(fillAddress(path, address), { signal }).catch(() => undefined);
+  // Relative to the page's folder, since the backend's address may have a path of its own.
+  const reply = await fetch(`..${fillAddress(path, address)}`, { signal }).catch(() => undefined);
   const data = reply?.ok ? await reply.arrayBuffer().catch(() => undefined) : undefined;
   signal.throwIfAborted();
   return data;
