@@ -10,13 +10,15 @@ interface Props {
   ref: Ref<TextInput>;
   label: string;
   text: string;
+  autoFocus: boolean;
   onChange: (text: string) => void;
   onSubmit: () => void;
   onClear: () => void;
   onBack?: () => void;
 }
 
-export function SearchField({ ref, label, text, onChange, onSubmit, onClear, onBack }: Props) {
+export function SearchField(props: Props) {
+  const { ref, label, text, autoFocus, onChange, onSubmit, onClear, onBack } = props;
   const button = { tone: 'plain', color: colors.textSecondary } as const;
   return (
     <View style={styles.field}>
@@ -33,6 +35,7 @@ export function SearchField({ ref, label, text, onChange, onSubmit, onClear, onB
         value={text}
         onChangeText={onChange}
         onSubmitEditing={onSubmit}
+        autoFocus={autoFocus}
         selectTextOnFocus
         enterKeyHint="search"
         autoCapitalize="none"

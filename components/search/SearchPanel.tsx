@@ -152,6 +152,9 @@ export function SearchPanel(props: Props) {
     <KeyboardAvoidingView behavior="padding" style={layout.fill}>
       <Page>
         <SearchField
+          // Android runs `focus()` before it shows the screen, and only a new field focuses itself.
+          key={String(active)}
+          autoFocus={active && typing}
           ref={field}
           label={label}
           text={fieldText(search)}
