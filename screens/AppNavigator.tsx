@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer, useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { CrashBoundary } from '@/components/shell/CrashBoundary';
 import type { ScreenName, ScreenParams } from '@/hooks/useAppNavigation';
@@ -47,9 +47,14 @@ export function AppNavigator() {
   );
 }
 
-/** A scene in the background is taken out of the layout, so the Tab key can't reach it. */
+/**
+ * In a browser, a scene in the background is taken out of the layout, so the Tab key can't reach
+ * it. On a phone the navigator detaches it, and iOS would destroy its views and their gestures.
+ */
 function Scene({ keepMounted, children }: { keepMounted: boolean; children: ReactNode }) {
   const focused = useIsFocused();
   if (!focused && !keepMounted) return null;
-  return <View style={focused ? layout.fill : layout.hidden}>{children}</View>;
+  return (
+    <View style={focused || Platform.OS !== 'web' ? layout.fill : layout.hidden}>{children}</View>
+  );
 }
