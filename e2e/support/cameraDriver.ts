@@ -42,8 +42,21 @@ export function cameraDriver(page, gps) {
     async fling([dx, dy]) {
       const [x, y] = await centre();
       const at = (step) => [[x + (dx * step) / 8, y + (dy * step) / 8]];
-      const moves = [1, 2, 3, 4, 5, 6, 7, 8].map((step) => [step * 16, 'touchMove', at(step)]);
-      await timedTouches(page, [[0, 'touchStart', at(0)], ...moves, [136, 'touchEnd']]);
+      // MapLibre takes the speed from the page's clock, so that runs at 16 ms a move meanwhile.
+      const tick = () =>
+        inMap(async () => {
+          const nowMs = performance.now() + 16;
+          performance.now = () => nowMs;
+          for (const _ of [1, 2]) await new Promise(requestAnimationFrame);
+        });
+      await touch(page, 'touchStart', at(0));
+      for (let step = 1; step <= 8; step++) {
+        await touch(page, 'touchMove', at(step));
+        await tick();
+      }
+      await touch(page, 'touchEnd');
+      await tick();
+      await inMap(() => delete performance.now);
     },
     twoFingers: async ({ at = [0, 0], ...how }) => twoFingers(page, await fromCentre(at), how),
     /** MapLibre ignores the start of a twist, so this twists until the map says it is there. */

@@ -13,15 +13,11 @@ export async function touch(page, type, fingers = [], timestamp = undefined) {
   ).send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
 }
 
-/** Sends `[atMs, type, fingers]` steps without waiting for the page, so slow frames can't stretch them. */
-export function timedTouches(page, steps) {
+/** Sends `[atMs, type, fingers]` steps stamped with those times, so slow frames can't stretch them. */
+export async function timedTouches(page, steps) {
   const startMs = Date.now();
-  return Promise.all(
-    steps.map(async ([atMs, type, fingers]) => {
-      await setTimeout(atMs);
-      await touch(page, type, fingers, (startMs + atMs) / 1000);
-    }),
-  );
+  for (const [atMs, type, fingers] of steps)
+    await touch(page, type, fingers, (startMs + atMs) / 1000);
 }
 
 /** `fingersAt(share)` gives the fingers from 0 to 1. They rest before lifting, so nothing coasts. */
@@ -55,5 +51,6 @@ export async function tap(page, ...fingers) {
 export async function longPress(page, point) {
   await touch(page, 'touchStart', [point]);
   await page.waitForTimeout(1200);
-  await touch(page, 'touchEnd');
+  // A phone sends no click after a long press. Here a lift would, onto the sheet that has opened.
+  await touch(page, 'touchCancel');
 }

@@ -102,7 +102,7 @@ export async function createCameraController(needs: Dependencies): Promise<Camer
     status,
     layer,
     covered: covers.covered,
-    cover: covers.claim,
+    cover: (edge, sizePx) => covers.claim(edge, sizePx),
     setLayer: (next) => layer.setState({ layer: next }),
     cycleMyLocation: myLocation.cycle,
 
@@ -146,7 +146,7 @@ export async function createCameraController(needs: Dependencies): Promise<Camer
     },
 
     host: {
-      resize: covers.resize,
+      resize: (size) => covers.resize(size),
       report: director.report,
       setVisible(visible) {
         covers.setVisible(visible);

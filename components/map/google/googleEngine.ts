@@ -68,13 +68,13 @@ export function createGoogleEngine({ map, size, emit, requestPadding }: Wiring) 
     },
   });
 
-  async function read(use: (actual: Camera) => void) {
+  async function read(receive: (actual: Camera) => void) {
     const asked = epoch;
     // It rejects while Android rebuilds the map; the next event reads again.
     const reply = await map.getCamera().catch(() => null);
     if (asked !== epoch || !camera) return;
     if (reply) camera = repad(fromGoogleCamera(reply), mapPadding, pilot.padding(), size());
-    use(camera);
+    receive(camera);
   }
 
   return {
