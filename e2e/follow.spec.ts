@@ -25,7 +25,8 @@ async function watchRoutes(page) {
     if (seen.cut) return call.abort();
     // A sample driving route would only be previewed.
     const routes = (await (await call.fetch()).json()).map(({ sample, ...route }) => route);
-    [seen.route] = routes;
+    // The planner offers the quickest first.
+    [seen.route] = routes.sort((a, b) => a.durationS - b.durationS);
     return call.fulfill({ json: routes });
   });
   return seen;
