@@ -148,6 +148,35 @@ test('a tunnel shows an estimate, and says that it is one', async () => {
   expect(screen.getByText(/Position is estimated/)).toBeTruthy();
 });
 
+test('in a tunnel, the last fix handed out again is no new fix', async () => {
+  await startTrip();
+  await go('0,0 0,300', 20);
+  deviceLocation.hasSignal = false;
+  await wait(10_000);
+  expect(screen.getByText('About 100 m')).toBeTruthy();
+});
+
+test('a turn that an estimate called too early is called again', async () => {
+  await startTrip();
+  await go('0,0 0,200', 20);
+  deviceLocation.position = null;
+  await wait(25_000);
+  speak.mockClear();
+  await go('0,300 0,590');
+  expect(spoken()).toContain('Turn right onto Street 1');
+});
+
+test('a position from minutes ago sets no estimate going', async () => {
+  deviceLocation.grant();
+  const { services } = await renderApp();
+  act(() => deviceLocation.emitFix({ ...HOME, speedMps: 10, courseDeg: 0 }));
+  deviceLocation.position = null;
+  await wait(180_000);
+  act(() => services.guidance.start(trip()));
+  await wait(30_000);
+  expect(region('Next turn').getByText('600 m')).toBeTruthy();
+});
+
 test('muted, turns are felt but not spoken, and the choice is remembered', async () => {
   await startTrip(trip({}, '0,0 0,150 400,150'));
   await press('Mute', 'switch');
@@ -224,6 +253,17 @@ describe('after the app is killed', () => {
     expect(offer()).toBeTruthy();
     await press('Resume');
     expect(region('Trip').getByText(/^500 m/)).toBeTruthy();
+  });
+
+  test('the totals on arrival count the part before, but not the break', async () => {
+    await startTrip(trip({}, '0,0 0,700'));
+    await go('0,0 0,600', 2.5);
+    await restart(3_600_000);
+    await press('Resume');
+    await go('0,600 0,680');
+    await wait();
+    expect(screen.getByText('700 m')).toBeTruthy();
+    expect(screen.getByText('4 min')).toBeTruthy();
   });
 
   test.each([

@@ -18,6 +18,8 @@ const initialState = () => ({
   servicesEnabled: true,
   hasMagnetometer: true,
   promptCount: 0,
+  /** Without a signal, a request for the position gets the last fix as it was. */
+  hasSignal: true,
   position: null,
   positionWatches: new Set(),
   headingWatches: new Set(),
@@ -117,6 +119,7 @@ export const expoLocation = {
   },
   async getCurrentPositionAsync() {
     requireAccess();
+    if (!deviceLocation.hasSignal) return deviceLocation.position;
     return positionNow() ?? new Promise(() => {});
   },
   async watchPositionAsync(options, onFix, onError) {

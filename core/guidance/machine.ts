@@ -17,8 +17,8 @@ import {
   IDLE,
   isTravelling,
   type Rerouting,
+  type Start,
   type Travelling,
-  type Trip,
 } from './state';
 import { RULES, THRESHOLDS } from './thresholds';
 import { startTracking, trackFix } from './tracking';
@@ -44,8 +44,8 @@ function follow(
   };
 }
 
-const start = (trip: Trip, nowMs: number, alongM = 0): Following =>
-  follow({ trip, startedAtMs: nowMs, earlierM: 0 }, trip.route, {
+const start = ({ trip, nowMs, alongM = 0, earlierM = 0, elapsedMs = 0 }: Start): Following =>
+  follow({ trip, startedAtMs: nowMs - elapsedMs, earlierM }, trip.route, {
     origin: trip.origin,
     alongM,
     filter: NO_FIXES,
@@ -118,7 +118,7 @@ function switchRoute(state: Rerouting, route: Route, nowMs: number): GuidanceSta
 }
 
 export function guide(state: GuidanceState, event: GuidanceEvent): GuidanceState {
-  if (event.type === 'start') return start(event.trip, event.nowMs, event.alongM);
+  if (event.type === 'start') return start(event);
   if (event.type === 'stop') return IDLE;
   if (!isTravelling(state)) return state;
 

@@ -61,9 +61,17 @@ export interface Arrived extends Underway {
 export type Travelling = Following | Rerouting;
 export type GuidanceState = { status: 'idle' } | Travelling | Arrived;
 
+/** Where an interrupted trip was left, and how much of it was done. */
+export interface Bookmark {
+  alongM?: number;
+  earlierM?: number;
+  elapsedMs?: number;
+}
+
+export type Start = { type: 'start'; trip: Trip; nowMs: number } & Bookmark;
+
 export type GuidanceEvent =
-  /** `alongM` resumes a trip from where it was left. */
-  | { type: 'start'; trip: Trip; nowMs: number; alongM?: number }
+  | Start
   | { type: 'fix'; fix: Fix }
   | { type: 'tick'; nowMs: number }
   | { type: 'rerouted'; request: RerouteRequest; route: Route; nowMs: number }

@@ -2,7 +2,7 @@
 import { speak, stop } from 'expo-speech';
 
 import { arrivalPrompt, nextPrompt, type Prompt } from '@/core/guidance/prompts';
-import type { GuidanceState } from '@/core/guidance/state';
+import type { Following, GuidanceState } from '@/core/guidance/state';
 import type { Units } from '@/core/model/settings';
 import { haptics } from '@/services/haptics';
 
@@ -13,9 +13,16 @@ interface Options {
   muted: () => boolean;
 }
 
+/** Traffic was slower in the tunnel than before it, so turns already called are still to come. */
+const estimateRanAhead = (state: Following, before: GuidanceState): boolean =>
+  before.status === 'following' &&
+  before.signal !== 'good' &&
+  before.progress.alongM - state.progress.alongM > state.ground.limits.actM;
+
 /** Returns a listener for one trip's states. Prompts that fall due while muted are not kept. */
 export function createAnnouncer({ units, muted }: Options) {
   let last: Prompt | undefined;
+  let lastBeforeEstimate: Prompt | undefined;
 
   function say(text: string, urgent: boolean) {
     // Speech queues, and a turn called after an older sentence would come too late.
@@ -32,11 +39,13 @@ export function createAnnouncer({ units, muted }: Options) {
     if (state.status === 'rerouting' && before.status !== 'rerouting') say('Rerouting', true);
     if (state.status !== 'following') return;
 
-    if (before.status === 'rerouting') last = undefined;
+    if (before.status === 'rerouting') last = lastBeforeEstimate = undefined;
+    if (estimateRanAhead(state, before)) last = lastBeforeEstimate;
     const placeIsKnown = state.signal === 'good' || state.signal === 'estimated';
     if (!placeIsKnown || state.tracking.offRoute) return;
     const prompt = nextPrompt(state, last, units());
     if (prompt?.text) say(prompt.text, prompt.stage === 'act');
     last = prompt ?? last;
+    if (state.signal === 'good') lastBeforeEstimate = last;
   };
 }

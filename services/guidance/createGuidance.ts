@@ -2,7 +2,13 @@
 import { z } from 'zod';
 import { createStore } from 'zustand';
 
-import { type GuidanceState, IDLE, isTravelling, type Trip } from '@/core/guidance/state';
+import {
+  type Bookmark,
+  type GuidanceState,
+  IDLE,
+  isTravelling,
+  type Trip,
+} from '@/core/guidance/state';
 import type { PlacesApi } from '@/services/api/PlacesApi';
 import type { CameraController } from '@/services/camera/types';
 import type { LocationSource } from '@/services/location/types';
@@ -71,7 +77,7 @@ export async function createGuidance(dependencies: Dependencies): Promise<Guidan
     live.setState(IDLE, true);
   }
 
-  function begin(trip: Trip, preview: GuidanceStatus['preview'], alongM = 0) {
+  function begin(trip: Trip, preview: GuidanceStatus['preview'], bookmark: Bookmark = {}) {
     if (map) end();
     status.setState({ ...NO_TRIP, state: 'following', preview });
     map = createTripMap({ scene, camera, pace, northUp: () => preferred().northUp });
@@ -86,13 +92,13 @@ export async function createGuidance(dependencies: Dependencies): Promise<Guidan
       if (state.status !== status.getState().state) status.setState({ state: state.status });
       map?.show(state, preview !== null);
       announce(state, before);
-      if (isTravelling(state) && !preview) stored.keep(state);
+      if (isTravelling(state) && !preview) stored.keep(state, feed.nowMs());
       else stored.forget();
       if (state.status === 'arrived') release();
     }
 
     const feed = preview ? previewFeed(trip.route, pace) : deviceFeed(location);
-    held = [stayAwake(), runSession({ trip, alongM, feed, api, onState })];
+    held = [stayAwake(), runSession({ trip, bookmark, feed, api, onState })];
     // A trip of a few metres is over with its first fix.
     if (!isTravelling(live.getState())) release();
   }
@@ -120,7 +126,7 @@ export async function createGuidance(dependencies: Dependencies): Promise<Guidan
     preview: (trip) => beginPreview(trip, false),
     resume() {
       const { interrupted } = status.getState();
-      if (interrupted) begin(interrupted, null, stored.alongM());
+      if (interrupted) begin(interrupted, null, stored.bookmark());
     },
     stop() {
       if (map) end();

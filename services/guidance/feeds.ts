@@ -17,6 +17,10 @@ export interface Feed {
   askForFix(): void;
 }
 
+/** An old position is still the best one to start from, but its speed would set an estimate going. */
+const withoutOldMotion = (fix: Fix): Fix =>
+  Date.now() - fix.timeMs > RULES.silenceMs ? { ...fix, speedMps: 0 } : fix;
+
 export function deviceFeed(location: LocationSource): Feed {
   let clockMs = Date.now();
   let wallMs = clockMs;
@@ -52,7 +56,7 @@ export function deviceFeed(location: LocationSource): Feed {
           if (returned) location.refresh();
         }),
       ];
-      void location.locate().then((fix) => lastFix ?? take(fix));
+      void location.locate().then((fix) => lastFix ?? take(fix && withoutOldMotion(fix)));
       return () => releases.forEach((release) => release());
     },
   };

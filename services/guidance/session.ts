@@ -1,6 +1,7 @@
 /** Runs the state machine for one trip: feeds it, and does what its state asks for. */
 import { guide, needsFreshFix } from '@/core/guidance/machine';
 import {
+  type Bookmark,
   type GuidanceEvent,
   type GuidanceState,
   IDLE,
@@ -15,14 +16,14 @@ import type { Feed } from './feeds';
 
 interface Options {
   trip: Trip;
-  alongM: number;
+  bookmark: Bookmark;
   feed: Feed;
   api: PlacesApi;
   onState: (state: GuidanceState) => void;
 }
 
 /** Once released it reports nothing more, whatever is still under way. */
-export function runSession({ trip, alongM, feed, api, onState }: Options): Release {
+export function runSession({ trip, bookmark, feed, api, onState }: Options): Release {
   let state = IDLE;
   let fetching: AbortController | undefined;
 
@@ -53,7 +54,7 @@ export function runSession({ trip, alongM, feed, api, onState }: Options): Relea
     if (ticked && needsFreshFix(state, feed.nowMs())) feed.askForFix();
   }
 
-  send({ type: 'start', trip, alongM, nowMs: feed.nowMs() });
+  send({ type: 'start', trip, nowMs: feed.nowMs(), ...bookmark });
   const closeFeed = feed.open(send);
   return () => {
     state = IDLE;

@@ -18,7 +18,12 @@ const tripSchema = z.object({
   mode: z.enum(TRAVEL_MODES).exclude(['transit']),
   route: routeSchema,
 });
-const placeSchema = z.object({ alongM: z.number(), savedAtMs: z.number() });
+const placeSchema = z.object({
+  alongM: z.number(),
+  earlierM: z.number().optional(),
+  elapsedMs: z.number().optional(),
+  savedAtMs: z.number(),
+});
 
 /** What is left of the trip: after a reroute, that starts where the new route does. */
 function currentTrip({ trip, route, ground: { origin } }: Travelling): Trip {
@@ -43,13 +48,19 @@ export async function openStoredTrip(storage: Storage) {
   if (ageMs() > OFFER_FOR_MS) forget();
   return {
     trip: storedTrip,
-    alongM: () => storedPlace().alongM,
+    bookmark: storedPlace,
     forget,
-    keep(state: Travelling) {
+    /** `nowMs` is on the trip's own clock. */
+    keep(state: Travelling, nowMs: number) {
       const routeChanged = state.route !== storedTrip()?.route;
       if (routeChanged) trip.set(currentTrip(state));
       if (routeChanged || ageMs() >= SAVE_EVERY_MS) {
-        place.set({ alongM: state.tracking.alongM, savedAtMs: Date.now() });
+        place.set({
+          alongM: state.tracking.alongM,
+          earlierM: state.earlierM,
+          elapsedMs: nowMs - state.startedAtMs,
+          savedAtMs: Date.now(),
+        });
       }
     },
   };

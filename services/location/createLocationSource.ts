@@ -1,4 +1,5 @@
 /** One subscription, at the best precision that any watcher needs, and none while nobody watches. */
+import isEqual from 'lodash/isEqual';
 import { createStore } from 'zustand';
 
 import type { Fix } from '@/core/model/fix';
@@ -67,11 +68,12 @@ export async function createLocationSource(): Promise<LocationSource> {
     store.setState({ fix });
   }
 
-  /** A one-off answer may have been overtaken by the watch. */
+  /** A one-off answer may have been overtaken by the watch, or be the system's last fix again. */
   function takeFix(fix: Fix | null): boolean {
     if (!fix) return false;
-    const overtaken = live && fix.timeMs < (store.getState().fix?.timeMs ?? 0);
-    if (!overtaken && isGranted()) store.setState({ fix });
+    const last = store.getState().fix;
+    const overtaken = live && fix.timeMs < (last?.timeMs ?? 0);
+    if (!overtaken && !isEqual(fix, last) && isGranted()) store.setState({ fix });
     return true;
   }
 
