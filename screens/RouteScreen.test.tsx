@@ -7,7 +7,7 @@ import {
   tapMap,
   typeAndPause,
 } from '@/components/search/testing/steps';
-import { movePoint, pointOf } from '@/core/geo/point';
+import { distanceM, movePoint, pointOf } from '@/core/geo/point';
 import {
   createFakePlacesApi,
   HEALTH,
@@ -83,6 +83,54 @@ describe('the ends', () => {
     expect(lastRequest(api).from).toEqual(HOME);
   });
 
+  it('goes back to My location when a slow first position comes', async () => {
+    deviceLocation.position = null;
+    const { api } = await plan();
+    await wait(10_000);
+    expect(field('Origin: Choose a starting point')).toBeOnTheScreen();
+    act(() => deviceLocation.emitFix(HOME));
+    await settle();
+    expect(lastRequest(api).from).toEqual(HOME);
+  });
+
+  it('searches for the start when a swap has left that empty', async () => {
+    await renderApp();
+    await openTab('Route');
+    await tap('Swap origin and destination');
+    expect(screen.getByText('Where from?')).toBeOnTheScreen();
+    await tap('Search');
+    expect(screen.getByPlaceholderText('Choose a starting point')).toBeOnTheScreen();
+  });
+
+  it('takes a long press as the destination, or as the start when only that is missing', async () => {
+    deviceLocation.deny();
+    const { api, services } = await renderApp();
+    await openTab('Route');
+    await tapMap(services, { type: 'longPress', point: MUSEUM });
+    await tap('Set as destination');
+    await tapMap(services, { type: 'longPress', point: STREET });
+    await tap('Set as starting point');
+    expect(lastRequest(api)).toEqual({ from: STREET, to: MUSEUM, mode: 'drive' });
+  });
+
+  it('are cleared by arriving, but not by the end of a preview', async () => {
+    const { services } = await plan();
+    await tap('Preview');
+    await wait(120_000);
+    await tap('Done');
+    expect(field('Destination: City Museum')).toBeOnTheScreen();
+
+    await tap('Start');
+    await wait(120_000);
+    act(() => deviceLocation.emitFix(MUSEUM));
+    await wait(30_000);
+    expect(services.guidance.status.getState().state).toBe('arrived');
+    await tap('Done');
+    await openTab('Route');
+    expect(field('Origin: My location')).toBeOnTheScreen();
+    expect(screen.getByText('Where to?')).toBeOnTheScreen();
+  });
+
   it('keeps a place that was chosen while the position was still being found', async () => {
     deviceLocation.position = null;
     const { api } = await plan();
@@ -134,6 +182,19 @@ describe('outside the covered area', () => {
     expect(services.guidance.status.getState().preview).not.toBeNull();
   });
 
+  it('offers to try a region, and shows it with nothing left open from elsewhere', async () => {
+    const { api, services } = await renderApp();
+    api.behaviour.empty = true;
+    act(() => services.selection.flyTo({ name: 'Tiergarten', ...movePoint(BERLIN, 270, 3000) }));
+    await settle();
+    await tap('Route here');
+    await tap('Try Alderton');
+    await wait(3000);
+    expect(screen.getByRole('tab', { name: 'Map' })).toBeSelected();
+    expect(distanceM(services.camera.view.getState().center, HOME)).toBeLessThan(1);
+    expect(screen.queryByText('Tiergarten')).toBeNull();
+  });
+
   it('does not replace a My location that the user asked for, and says how to cover it', async () => {
     const { api } = await routeWithMapAt(MUSEUM);
     api.behaviour.empty = true;
@@ -167,6 +228,18 @@ describe('the choices', () => {
       preview: null,
     });
     expect(screen.getByText(/Bridge Road/)).toBeOnTheScreen();
+  });
+
+  it('starts when Start is tapped while the position is being brought up to date', async () => {
+    const { services } = await plan();
+    await openTab('Saved');
+    deviceLocation.position = null;
+    await wait(60_000);
+    await openTab('Route');
+    await tap('Start');
+    act(() => deviceLocation.emitFix(HOME));
+    await settle();
+    expect(services.guidance.status.getState().state).toBe('following');
   });
 
   it('previews a route that the user is far from, and offers to plan from the user', async () => {
@@ -223,6 +296,13 @@ describe('no route', () => {
     api.routes.mockResolvedValue([]);
     await plan(api);
     expect(screen.getByText(/routing engine.*OSM_CONTACT/)).toBeOnTheScreen();
+  });
+
+  it('says so, and asks for nothing, when both ends are the same place', async () => {
+    deviceLocation.emitFix(MUSEUM);
+    const { api } = await plan();
+    expect(screen.getByText(/starts and ends at the same place/)).toBeOnTheScreen();
+    expect(api.routes).not.toHaveBeenCalled();
   });
 
   it('offers Retry when the request fails', async () => {

@@ -29,7 +29,7 @@ interface Props {
 }
 
 export function PlanStatus({ plan, planned, onSearch, onUseMap }: Props) {
-  const { planner, camera } = useServices();
+  const { planner, camera, selection } = useServices();
   const navigation = useAppNavigation();
   const health = useHealth();
   const { origin, destination, mode, savedTrip } = plan;
@@ -83,7 +83,7 @@ export function PlanStatus({ plan, planned, onSearch, onUseMap }: Props) {
         <LocationBanner />
         <Message text={origin ? 'Finding your location…' : 'Where from?'} loading={!!origin}>
           {destination.point && standInButton}
-          {chooseEnd(destination.point ? 'origin' : 'destination')}
+          {chooseEnd(from ? 'destination' : 'origin')}
         </Message>
       </>
     );
@@ -102,6 +102,7 @@ export function PlanStatus({ plan, planned, onSearch, onUseMap }: Props) {
   if (gap) {
     const regions = health.regions.filter(({ routing }) => routing);
     const visit = ({ center }: RegionInfo) => {
+      selection.closePlace();
       navigation.navigate('Map');
       camera.show({ ...center, kind: 'district' });
     };

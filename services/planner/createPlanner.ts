@@ -59,6 +59,8 @@ export function createPlanner(dependencies: Dependencies): Planner {
   const store = createStore<Plan>(() => ({ ...EMPTY_PLAN, mode: 'drive' }));
   /** An origin that the user picked is never replaced, not even by a better one. */
   let originPicked = false;
+  /** "My location" was taken out for want of a position, and comes back with the first one. */
+  let originDropped = false;
   let changes = 0;
 
   function deviceEnd(end: RouteEnd, fix: LatLon | null): RouteEnd | null {
@@ -79,14 +81,18 @@ export function createPlanner(dependencies: Dependencies): Planner {
     const stranded = fix && to && health && !coversRoute(health, routedMode(mode), [fix, to]);
     const standIn = stranded && !originPicked && standInOrigin(health, mode, to, mapCenter);
     const located = (end: RouteEnd) => (end.source === 'device' ? deviceEnd(end, fix) : end);
-    store.setState({
+    const ends: Pick<Plan, EndName> = {
       origin: standIn ? { ...placeEnd(standIn), source: 'standIn' } : located(origin),
       destination: located(destination),
-    });
+    };
+    originDropped = !ends.origin;
+    // Any new plan cancels a Start that is waiting for this same position.
+    if (ends.origin !== origin || ends.destination !== destination) store.setState(ends);
   }
 
   function change(parts: Partial<Plan>) {
     changes++;
+    if ('origin' in parts) originDropped = false;
     store.setState({ chosenPolyline: null, savedTrip: null, ...parts });
     void locateEnds();
   }
@@ -100,10 +106,10 @@ export function createPlanner(dependencies: Dependencies): Planner {
     }
   }
 
-  // An origin that was dropped for want of a position comes back with the permission.
-  location.store.subscribe(({ access }, before) => {
+  location.store.subscribe(({ access, fix }, before) => {
     const allowed = access === 'granted' && before.access !== 'granted';
-    if (allowed && !store.getState().origin) change({ origin: MY_LOCATION });
+    const found = fix !== null && fix !== before.fix;
+    if (originDropped && (allowed || found)) change({ origin: MY_LOCATION });
   });
 
   guidance.status.subscribe(({ state, preview }, before) => {
