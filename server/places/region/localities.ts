@@ -1,8 +1,10 @@
 /** Works out which town, district and country each place of a region is in. */
 import maxBy from 'lodash/maxBy';
+import once from 'lodash/once';
 
-import { type Bounds, contains } from '@/core/geo/bounds';
+import type { Bounds } from '@/core/geo/bounds';
 import { type LatLon, METRES_PER_DEGREE } from '@/core/geo/point';
+import { boundsAround } from '@/server/places/extent';
 import type { OsmFeature } from '@/server/places/osmFeature';
 import {
   boxOf,
@@ -11,6 +13,7 @@ import {
   polygonsOf,
 } from '@/server/regions/shapes/geometry';
 
+import { indexBoxes } from './boxIndex';
 import { contextWords } from './names';
 import { footprintOf, isInside } from './shape';
 
@@ -62,11 +65,25 @@ function claimant(
   return best;
 }
 
+const indexClaims = (centres: readonly Centre[], maxReaches: number) =>
+  indexBoxes(
+    centres.map((centre) => ({
+      ...centre,
+      bounds: boundsAround(centre, centre.reachM * maxReaches),
+    })),
+  );
+
+/** Add every feature before asking about any point. */
 export class Localities {
   private readonly towns: Centre[] = [];
   private readonly districts: Centre[] = [];
   private readonly municipalities: (Named & { bounds: Bounds; rings: Pair[][] })[] = [];
   private readonly countryVotes = new Map<string, number>();
+  private readonly indexes = once(() => ({
+    municipalities: indexBoxes(this.municipalities),
+    towns: indexClaims(this.towns, MAX_TOWN_REACHES),
+    districts: indexClaims(this.districts, MAX_DISTRICT_REACHES),
+  }));
 
   add({ tags, geometry }: OsmFeature): void {
     const country =
@@ -100,11 +117,10 @@ export class Localities {
   }
 
   at(point: LatLon): Locality {
-    const municipality = this.municipalities.find(
-      ({ bounds, rings }) => contains(bounds, point) && isInside(rings, point),
-    );
-    const town = claimant(this.towns, point, MAX_TOWN_REACHES);
-    const district = claimant(this.districts, point, MAX_DISTRICT_REACHES);
+    const { municipalities, towns, districts } = this.indexes();
+    const municipality = municipalities.at(point).find(({ rings }) => isInside(rings, point));
+    const town = claimant(towns.at(point), point, MAX_TOWN_REACHES);
+    const district = claimant(districts.at(point), point, MAX_DISTRICT_REACHES);
     // A village counts beside its municipality, but the next municipality's doesn't.
     const isOwnTown = !municipality || (town && isInside(municipality.rings, town));
     return {

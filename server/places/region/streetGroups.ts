@@ -1,9 +1,10 @@
 /** Sorts the ways and houses that share a street name into the separate streets that they form. */
-import Flatbush from 'flatbush';
 import minBy from 'lodash/minBy';
 
-import type { Bounds } from '@/core/geo/bounds';
+import { type Bounds, centerOf } from '@/core/geo/bounds';
 import { gapM } from '@/server/places/extent';
+
+import { indexBoxes } from './boxIndex';
 
 /** A street can be broken by a square, a park or a railway and still be the same street. */
 const STREET_GAP_M = 800;
@@ -48,14 +49,9 @@ export function groupByNearness<Part extends { bounds: Bounds }>(
 export function nearestBoxFinder<Box extends { bounds: Bounds }>(
   boxes: readonly Box[],
 ): (to: Bounds) => Box | undefined {
-  if (boxes.length === 0) return () => undefined;
-  const index = new Flatbush(boxes.length);
-  for (const { bounds } of boxes) index.add(bounds.west, bounds.south, bounds.east, bounds.north);
-  index.finish();
+  const index = indexBoxes(boxes);
   return (to) => {
-    const candidates = index
-      .neighbors(to.west, to.south, CANDIDATES)
-      .flatMap((at) => boxes[at] ?? []);
+    const candidates = index.near(centerOf(to), CANDIDATES);
     const nearest = minBy(candidates, ({ bounds }) => gapM(bounds, to));
     return nearest && gapM(nearest.bounds, to) <= STREET_GAP_M ? nearest : undefined;
   };
