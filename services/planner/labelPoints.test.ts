@@ -38,3 +38,12 @@ it('puts each label where its route differs, and apart from the other', () => {
     { numRuns: 20 },
   );
 });
+
+it('spreads the labels of routes that run side by side', () => {
+  const lines = [-150, 0, 150].map((asideM) =>
+    measureLine([at(0, 0), at(500, asideM), at(9500, asideM), at(10_000, 0)]),
+  );
+  const [west, middle, east] = labelPoints(lines).sort((a, b) => a.lon - b.lon);
+  // A label is a quarter as wide as a small phone's map.
+  expect(Math.min(distanceM(west, middle), distanceM(middle, east))).toBeGreaterThan(2500);
+});
