@@ -1,7 +1,6 @@
 /** Planning, laid over the map: the two ends, the choices between them, and their steps. */
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { EndPicker } from '@/components/route/EndPicker';
 import { EndSearch } from '@/components/route/EndSearch';
@@ -16,6 +15,7 @@ import { Drawer } from '@/components/ui/Drawer';
 import { useServices } from '@/contexts/ServicesContext';
 import type { LatLon } from '@/core/geo/point';
 import { useMapTap } from '@/hooks/useMapScene';
+import { useNamedPlan } from '@/hooks/useNamedPlan';
 import { usePlannedRoutes } from '@/hooks/usePlannedRoutes';
 import { type EndName, isComplete, type RouteEnd } from '@/services/planner/plan';
 import { layout } from '@/style/theme';
@@ -29,7 +29,7 @@ type Panel =
 
 export function RouteScreen() {
   const { planner, camera } = useServices();
-  const plan = useStore(planner.store);
+  const plan = useNamedPlan();
   const planned = usePlannedRoutes(plan);
   const [panel, setPanel] = useState<Panel>({ type: 'choices' });
   useEffect(() => planner.refresh(), [planner]);

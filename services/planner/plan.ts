@@ -60,7 +60,7 @@ export function standInOrigin(
   if (region) {
     candidates.push(
       { label: `Central ${region.name}`, ...region.center },
-      { label: `Middle of the ${region.name} map`, ...centerOf(region.bounds) },
+      { label: region.name, ...centerOf(region.bounds) },
     );
   }
   return candidates.find(
