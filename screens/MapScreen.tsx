@@ -18,6 +18,7 @@ import { PlaceOverlay } from '@/components/place/PlaceOverlay';
 import { StreetViewPin } from '@/components/streetview/StreetViewPin';
 import { useCoveredInsets } from '@/hooks/useCoveredInsets';
 import { useMapCover } from '@/hooks/useMapCover';
+import { useScreenRoom } from '@/hooks/useScreenRoom';
 import { layout } from '@/style/theme';
 import { size, space } from '@/style/tokens';
 
@@ -30,6 +31,7 @@ const ZOOM_PX = 2 * size.control;
 export function MapScreen() {
   const safe = useSafeAreaInsets();
   const sheetPx = useCoveredInsets().bottom;
+  const { wide } = useScreenRoom();
   const [choosingLayer, setChoosingLayer] = useState(false);
   const [bannerDismissed, setBannerDismissed] = useState(false);
   const [belowBannerPx, setBelowBannerPx] = useState(Infinity);
@@ -42,6 +44,7 @@ export function MapScreen() {
   const hasSheet = sheetPx > 0;
   const roomPx = belowBannerPx - (hasSheet ? sheetPx : BOTTOM_ROW_PX + CREDITS_PX);
   const fitsZoom = roomPx >= APPEARANCE_PX + ZOOM_PX + (hasSheet ? CREDITS_PX : 0);
+  const zoomBesideSheet = wide && hasSheet && belowBannerPx >= APPEARANCE_PX + ZOOM_PX + CREDITS_PX;
   const sides = { paddingLeft: safe.left + space.l, paddingRight: safe.right + space.l };
 
   return (
@@ -71,13 +74,18 @@ export function MapScreen() {
               />
             </View>
           )}
+          {zoomBesideSheet && (
+            <View style={styles.corner}>
+              <ZoomButtons />
+            </View>
+          )}
           <View style={[styles.column, styles.bottom, { bottom: sheetPx + CREDITS_PX }]}>
             <View style={styles.row}>
               <View style={styles.offers}>
                 {!hasSheet && <RegionOffer />}
                 {(!hasSheet || fitsZoom) && <CoverageNotice />}
               </View>
-              {fitsZoom && <ZoomButtons />}
+              {fitsZoom && !zoomBesideSheet && <ZoomButtons />}
             </View>
             {!hasSheet && (
               <View style={[styles.row, styles.bottomRow]}>
@@ -108,5 +116,6 @@ const styles = StyleSheet.create({
   menu: { flex: 1, alignItems: 'flex-end', pointerEvents: 'box-none' },
   offers: { flexShrink: 1, maxWidth: size.panelWidth, pointerEvents: 'box-none' },
   bottom: { position: 'absolute', left: 0, right: 0 },
+  corner: { position: 'absolute', right: 0, bottom: CREDITS_PX },
   bottomRow: { alignItems: 'center' },
 });

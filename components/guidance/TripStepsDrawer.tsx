@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DrawerHeader } from '@/components/place/DrawerHeader';
 import { StepList } from '@/components/route/StepList';
 import { Drawer } from '@/components/ui/Drawer';
+import { DrawerHeader } from '@/components/ui/DrawerHeader';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Route } from '@/core/model/route';
 import { useTrip } from '@/hooks/useTrip';

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { useServices } from '@/contexts/ServicesContext';
 import { GLOBE_BELOW_ZOOM } from '@/core/camera/handover';
 import { useHealth } from '@/hooks/useHealth';
+import { useScreenRoom } from '@/hooks/useScreenRoom';
 import { space } from '@/style/tokens';
 
 /** Close enough for street names and buildings. */
@@ -15,6 +16,7 @@ export function RegionOffer() {
   const { camera } = useServices();
   const onGlobe = useStore(camera.view, ({ zoom }) => zoom < GLOBE_BELOW_ZOOM);
   const regions = useHealth()?.regions;
+  const { narrow } = useScreenRoom();
   if (!onGlobe || !regions?.length) return null;
   return (
     <ScrollView
@@ -30,7 +32,8 @@ export function RegionOffer() {
           tone="floating"
           label={name}
           aria-label={`Explore ${name}`}
-          icon="location-city"
+          compact={narrow}
+          icon={narrow ? undefined : 'location-city'}
           style={styles.offer}
           onPress={() => camera.show({ ...center, zoom: REGION_ZOOM })}
         />
@@ -41,7 +44,7 @@ export function RegionOffer() {
 
 // The padding keeps the buttons' shadows inside the strip, and the margin takes it back.
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 1, margin: -space.s },
+  strip: { flexGrow: 0, flexShrink: 1, margin: -space.s, marginRight: 0 },
   offers: { gap: space.s, padding: space.s },
   offer: { paddingHorizontal: space.m },
 });

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -6,6 +7,7 @@ import { NearbyList } from '@/components/search/NearbyList';
 import { CATEGORY_LOOKS } from '@/components/search/placeLooks';
 import { Button } from '@/components/ui/Button';
 import { Drawer } from '@/components/ui/Drawer';
+import { DrawerHeader } from '@/components/ui/DrawerHeader';
 import { useServices } from '@/contexts/ServicesContext';
 import { distanceM, type LatLon } from '@/core/geo/point';
 import { useRouteTo } from '@/hooks/useRouteTo';
@@ -13,11 +15,11 @@ import type { NearbySearch } from '@/services/selection/placeQueries';
 import { layout } from '@/style/theme';
 import { colors, size, space } from '@/style/tokens';
 
-import { DrawerHeader } from './DrawerHeader';
-
 const MAX_SHARE = 0.36;
 /** A smaller pan would find the same places. */
 const NEW_AREA_M = 50;
+/** With the camera's own margin, this keeps pins clear of the buttons down each side of the map. */
+const SIDE_BUTTONS_PX = 32;
 
 /** The results whose pins are on the map, and the offer to search again after a pan. */
 export function NearbyDrawer({ search }: { search: NearbySearch }) {
@@ -29,6 +31,8 @@ export function NearbyDrawer({ search }: { search: NearbySearch }) {
     camera.view,
     ({ center }) => distanceM(center, search.center) > NEW_AREA_M,
   );
+  useEffect(() => camera.cover('left', SIDE_BUTTONS_PX), [camera]);
+  useEffect(() => camera.cover('right', SIDE_BUTTONS_PX), [camera]);
   const searchAround = (center: LatLon) => selection.showNearby({ ...search, center });
   const close = () => selection.closeNearby();
 

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { SavePlaceDialog } from '@/components/saved/SavePlaceDialog';
 import { Button } from '@/components/ui/Button';
 import { Drawer } from '@/components/ui/Drawer';
+import { DrawerHeader } from '@/components/ui/DrawerHeader';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
@@ -22,7 +23,6 @@ import { shareText } from '@/services/shareText';
 import { layout } from '@/style/theme';
 import { colors, radius, size, space } from '@/style/tokens';
 
-import { DrawerHeader } from './DrawerHeader';
 import { PlaceDetails } from './PlaceDetails';
 
 const MAX_SHARE = 0.6;

@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import { DrawerHeader } from '@/components/place/DrawerHeader';
 import { Button } from '@/components/ui/Button';
 import { Drawer } from '@/components/ui/Drawer';
+import { DrawerHeader } from '@/components/ui/DrawerHeader';
 import { useServices } from '@/contexts/ServicesContext';
 import type { LatLon } from '@/core/geo/point';
 import { useMapDrawing, useMapTap } from '@/hooks/useMapScene';

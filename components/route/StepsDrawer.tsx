@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DrawerHeader } from '@/components/place/DrawerHeader';
 import { Drawer } from '@/components/ui/Drawer';
+import { DrawerHeader } from '@/components/ui/DrawerHeader';
 import type { Route } from '@/core/model/route';
 import { useStepOnMap } from '@/hooks/useStepOnMap';
 import type { CompletePlan } from '@/services/planner/plan';

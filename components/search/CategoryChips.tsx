@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef } from 'react';
+import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -15,8 +16,12 @@ interface Props {
   onSelect: (category: Category) => void;
 }
 
+/** Not Paper's Chip, whose press animation makes a browser's console warn. */
 export function CategoryChips({ selected, onSelect }: Props) {
-  const { short } = useScreenRoom();
+  const { short, wide } = useScreenRoom();
+  const strip = useRef<ScrollView>(null);
+  const bringIntoView = ({ nativeEvent }: LayoutChangeEvent) =>
+    strip.current?.scrollTo({ x: nativeEvent.layout.x - size.target, animated: false });
   const chips = (
     <View style={styles.chips}>
       {CATEGORIES.map((category) => {
@@ -25,6 +30,7 @@ export function CategoryChips({ selected, onSelect }: Props) {
         return (
           <Touchable
             key={category}
+            onLayout={on ? bringIntoView : undefined}
             aria-label={label}
             onPress={() => onSelect(category)}
             style={[styles.chip, TONES.outlined.ground, on && styles.selected]}
@@ -39,9 +45,10 @@ export function CategoryChips({ selected, onSelect }: Props) {
     </View>
   );
   // Four rows of chips would push a short screen's results out of sight.
-  if (!selected || !short) return chips;
+  if (!selected || !short || wide) return chips;
   return (
     <ScrollView
+      ref={strip}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}

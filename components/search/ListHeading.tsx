@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Spinner } from '@/components/ui/Spinner';
@@ -9,22 +10,27 @@ interface Props {
   detail?: string;
   /** Its spinner sits in the heading, so that the rows below stay where they are. */
   loading?: boolean;
+  /** A button at the right, which moves `detail` under the title. */
+  action?: ReactNode;
 }
 
-export function ListHeading({ title, detail, loading }: Props) {
+export function ListHeading({ title, detail, loading, action }: Props) {
   return (
     <View style={styles.heading}>
-      <View style={styles.title}>
-        <Text role="heading" variant="smallMedium">
-          {title}
-        </Text>
-        {loading && <Spinner />}
+      <View style={[styles.words, !action && styles.oneLine]}>
+        <View style={styles.title}>
+          <Text role="heading" variant="smallMedium">
+            {title}
+          </Text>
+          {loading && <Spinner />}
+        </View>
+        {!!detail && (
+          <Text aria-live="polite" variant="small" color={colors.textSecondary}>
+            {detail}
+          </Text>
+        )}
       </View>
-      {!!detail && (
-        <Text aria-live="polite" variant="small" color={colors.textSecondary}>
-          {detail}
-        </Text>
-      )}
+      {action}
     </View>
   );
 }
@@ -32,16 +38,20 @@ export function ListHeading({ title, detail, loading }: Props) {
 const styles = StyleSheet.create({
   heading: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.s,
     paddingHorizontal: space.l,
-    paddingVertical: space.s,
     backgroundColor: colors.row,
     borderTopWidth: 1,
     borderBottomWidth: 1,
     borderColor: colors.hairline,
+  },
+  words: { flex: 1, paddingVertical: space.s },
+  oneLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.s,
   },
   title: { flexDirection: 'row', alignItems: 'center', gap: space.s, minHeight: 22 },
 });

@@ -57,17 +57,24 @@ export function NearbyResults({ category, onShowOnMap, ...actions }: Props) {
       <NearbyList
         search={search}
         heading={({ summary, loading }) => (
-          <>
-            <ListHeading title={area.title} detail={summary} loading={loading} />
-            {summary && onShowOnMap && (
-              <Button
-                tone="plain"
-                icon="map"
-                label="Show on map"
-                onPress={() => onShowOnMap(search)}
-              />
-            )}
-          </>
+          <ListHeading
+            title={area.title}
+            detail={summary}
+            loading={loading}
+            action={
+              summary && onShowOnMap ? (
+                <Button
+                  compact
+                  tone="plain"
+                  icon="map"
+                  label="Map"
+                  aria-label="Show on map"
+                  onPress={() => onShowOnMap(search)}
+                  style={styles.showOnMap}
+                />
+              ) : undefined
+            }
+          />
         )}
         onRegion={({ center, name }) => choose({ point: center, title: `In ${name}` })}
         {...actions}
@@ -79,4 +86,5 @@ export function NearbyResults({ category, onShowOnMap, ...actions }: Props) {
 const styles = StyleSheet.create({
   notices: { paddingHorizontal: space.l },
   notice: { marginBottom: space.m },
+  showOnMap: { marginRight: -space.s },
 });

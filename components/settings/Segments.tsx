@@ -1,5 +1,5 @@
 import capitalize from 'lodash/capitalize';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { SegmentedButtons } from 'react-native-paper';
 
 import { space } from '@/style/tokens';
@@ -16,15 +16,18 @@ interface Props<Value> {
 export function Segments<Value extends string>(props: Props<Value>) {
   const { label, options, value, onChange, style } = props;
   return (
-    // The group names the choice, since Paper doesn't tell a browser which segment is on.
-    <View role="group" aria-label={`${label}: ${value}`} style={style}>
-      {' '}
+    <View role="group" aria-label={label} style={style}>
       <SegmentedButtons
         value={value}
         onValueChange={onChange}
         buttons={options.map((option) => ({
           value: option,
           label: capitalize(option),
+          // Paper tells a phone which segment is on, but not a browser.
+          accessibilityLabel:
+            Platform.OS === 'web' && option === value
+              ? `${capitalize(option)}, selected`
+              : undefined,
           labelStyle: styles.label,
         }))}
       />

@@ -12,8 +12,9 @@ import { colors, radius, shadows, size, space } from '@/style/tokens';
 
 const DEFAULT_DURATION_MS = 4000;
 
-// Clears the map's credits and its bottom row of buttons.
-const MAP_CLEARANCE_PX = 80;
+const CREDITS_PX = 16;
+// Clears the map's credits and its bottom row of buttons, which a drawer replaces.
+const BOTTOM_ROW_PX = 80;
 
 /** Shows the passing notice. Over the map it stays above drawers and the trip bar. */
 export function NoticeHost({ overMap }: { overMap: boolean }) {
@@ -31,14 +32,9 @@ export function NoticeHost({ overMap }: { overMap: boolean }) {
 
   if (!notice) return null;
   const { text, action } = notice;
+  const aboveMapPx = covered.bottom > 0 ? covered.bottom + CREDITS_PX : BOTTOM_ROW_PX;
   return (
-    <View
-      style={[
-        layout.overlay,
-        styles.host,
-        { bottom: overMap ? covered.bottom + MAP_CLEARANCE_PX : bottom },
-      ]}
-    >
+    <View style={[layout.overlay, styles.host, { bottom: overMap ? aboveMapPx : bottom }]}>
       <View role="alert" style={[layout.panel, styles.bar]}>
         <Text variant="small" color={colors.onAccent} style={styles.text}>
           {text}

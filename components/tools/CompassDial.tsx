@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import Svg, { Circle, Line, Path, Text as SvgText } from 'react-native-svg';
 
 import { turnDeg } from '@/core/geo/angles';
+import { useScreenRoom } from '@/hooks/useScreenRoom';
 import { colors, fonts } from '@/style/tokens';
 
 const TURN_MS = 200;
@@ -13,6 +14,7 @@ const CARDINALS: Record<number, string> = { 0: 'N', 90: 'E', 180: 'S', 270: 'W' 
 
 /** A card that turns under a fixed mark. Without a heading it is faint and still. */
 export function CompassDial({ headingDeg }: { headingDeg: number | undefined }) {
+  const { short } = useScreenRoom();
   // Never wrapped, so that going from 359° to 1° turns the card by 2°.
   const unwrappedDeg = useRef(0);
   const shownDeg = useSharedValue(0);
@@ -24,7 +26,10 @@ export function CompassDial({ headingDeg }: { headingDeg: number | undefined }) 
   const turned = useAnimatedStyle(() => ({ transform: [{ rotate: `${-shownDeg.get()}deg` }] }));
 
   return (
-    <View aria-hidden style={[styles.dial, headingDeg === undefined && styles.faint]}>
+    <View
+      aria-hidden
+      style={[styles.dial, short && styles.small, headingDeg === undefined && styles.faint]}
+    >
       <Animated.View testID="compass-card" style={[StyleSheet.absoluteFill, turned]}>
         <Card />
       </Animated.View>
@@ -70,5 +75,7 @@ const Card = memo(function Card() {
 
 const styles = StyleSheet.create({
   dial: { width: '85%', maxWidth: 320, aspectRatio: 1, alignSelf: 'center', overflow: 'hidden' },
+  // Leaves speed and altitude in sight.
+  small: { width: '66%' },
   faint: { opacity: 0.35 },
 });

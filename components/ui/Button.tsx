@@ -15,9 +15,12 @@ interface Props extends Omit<TouchableProps, 'children'> {
   color?: string;
   /** Fully rounded ends, as on buttons that float over the map. */
   pill?: boolean;
+  /** Smaller type and padding, for a button that shares its line with text. */
+  compact?: boolean;
 }
 
-export function Button({ label, icon, tone = 'filled', color, pill, style, ...props }: Props) {
+export function Button(allProps: Props) {
+  const { label, icon, tone = 'filled', color, pill, compact, style, ...props } = allProps;
   const ink = color ?? TONES[tone].ink;
   return (
     <Touchable
@@ -25,6 +28,7 @@ export function Button({ label, icon, tone = 'filled', color, pill, style, ...pr
       style={[
         styles.button,
         TONES[tone].ground,
+        compact && styles.compact,
         pill && styles.pill,
         props.disabled && styles.disabled,
         style,
@@ -32,7 +36,7 @@ export function Button({ label, icon, tone = 'filled', color, pill, style, ...pr
       {...props}
     >
       {icon && <Icon name={icon} size={size.rowIcon} color={ink} />}
-      <Text variant="bodyMedium" color={ink} style={styles.label}>
+      <Text variant={compact ? 'smallMedium' : 'bodyMedium'} color={ink} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -46,9 +50,11 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.s,
     minHeight: size.control,
+    paddingVertical: space.xs,
     paddingHorizontal: space.m,
     borderRadius: radius.card,
   },
+  compact: { gap: space.xs, minHeight: size.target, paddingHorizontal: space.s },
   pill: { borderRadius: radius.round, paddingHorizontal: space.l },
   label: { flexShrink: 1, textAlign: 'center' },
   disabled: { opacity: 0.45 },

@@ -3,7 +3,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { useBackButton } from '@/hooks/useBackButton';
 import { useMapCover } from '@/hooks/useMapCover';
@@ -13,11 +13,17 @@ import { colors, radius, shadows, space } from '@/style/tokens';
 const HANDLE_HEIGHT = 18;
 const MAX_SHARE = 0.75;
 
+/** Saves a browser's keyboard from crossing the whole map to reach what it has just opened. */
+const TAKES_FOCUS = Platform.OS === 'web' && {
+  tabIndex: -1 as const,
+  ref: (view: unknown) => (view as HTMLElement | null)?.focus({ preventScroll: true }),
+};
+
 interface Props {
   /** What a screen reader calls it. */
   label: string;
   children: ReactNode;
-  /** Dragging down or Android's back button calls this. Without it the drawer stays. */
+  /** Dragging down, Android's back button or Escape calls this. Without it the drawer stays. */
   onClose?: () => void;
   /**
    * A fixed share of the screen, for children that scroll by themselves (BottomSheetFlatList).
@@ -40,6 +46,8 @@ export function Drawer({ label, children, onClose, heightShare, maxShare = MAX_S
   useEffect(() => setCover(Math.round(heightPx)), [setCover, heightPx]);
   useBackButton(onClose);
 
+  const region = { role: 'region', 'aria-label': label, ...(onClose && TAKES_FOCUS) } as const;
+
   return (
     <View style={layout.overlay} onLayout={(event) => setRoomPx(event.nativeEvent.layout.height)}>
       <View style={[layout.panel, styles.column]}>
@@ -57,13 +65,17 @@ export function Drawer({ label, children, onClose, heightShare, maxShare = MAX_S
           backgroundComponent={Background}
         >
           {fitsContent ? (
-            <BottomSheetScrollView onContentSizeChange={(_, height) => setContentPx(height)}>
-              <View role="region" aria-label={label} style={styles.content}>
+            <BottomSheetScrollView
+              // A dialog opened from in here would lose its first tap to closing the keyboard.
+              keyboardShouldPersistTaps="handled"
+              onContentSizeChange={(_, height) => setContentPx(height)}
+            >
+              <View {...region} style={[styles.region, styles.content]}>
                 {children}
               </View>
             </BottomSheetScrollView>
           ) : (
-            <View role="region" aria-label={label} style={layout.fill}>
+            <View {...region} style={[styles.region, layout.fill]}>
               {children}
             </View>
           )}
@@ -87,6 +99,7 @@ function Background({ style }: BottomSheetBackgroundProps) {
 
 const styles = StyleSheet.create({
   column: { flex: 1, pointerEvents: 'box-none' },
+  region: { outlineWidth: 0, outlineStyle: 'solid' },
   content: { paddingHorizontal: space.l, paddingBottom: space.m, gap: space.m },
   handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   grip: { width: 40, height: 4, borderRadius: radius.round, backgroundColor: colors.handle },

@@ -1,5 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useScreenRoom } from '@/hooks/useScreenRoom';
 import { layout } from '@/style/theme';
 import { colors, radius, size, space } from '@/style/tokens';
 
@@ -40,17 +41,39 @@ interface Props {
 /** A message that stays in place for as long as it is true. */
 export function Notice({ text, kind = 'info', action, onDismiss, style }: Props) {
   const { icon, ink, ground, edge } = KINDS[kind];
+  // The words need the room more than the icon does.
+  const crowded = useScreenRoom().narrow && action !== undefined;
   return (
     <View style={[styles.notice, { backgroundColor: ground, borderColor: edge }, style]}>
-      <Icon name={icon} size={size.rowIcon} color={kind === 'info' ? colors.accent : ink} />
+      {!crowded && (
+        <Icon
+          name={icon}
+          size={size.rowIcon}
+          color={kind === 'info' ? colors.accent : ink}
+          style={styles.icon}
+        />
+      )}
       <Text aria-live="polite" variant="small" color={ink} style={[layout.fill, styles.text]}>
         {text}
       </Text>
       {action && (
-        <Button tone="plain" label={action.label} onPress={action.run} style={styles.action} />
+        <Button
+          compact
+          tone="plain"
+          label={action.label}
+          onPress={action.run}
+          style={styles.action}
+        />
       )}
       {onDismiss && (
-        <IconButton tone="plain" color={ink} icon="close" label="Dismiss" onPress={onDismiss} />
+        <IconButton
+          tone="plain"
+          color={ink}
+          icon="close"
+          label="Dismiss"
+          onPress={onDismiss}
+          style={styles.dismiss}
+        />
       )}
     </View>
   );
@@ -60,10 +83,12 @@ const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: space.m,
+    paddingLeft: space.xs,
     borderRadius: radius.card,
     borderWidth: 1,
   },
-  text: { padding: space.s },
-  action: { maxWidth: '40%', minHeight: size.target },
+  icon: { marginLeft: space.s },
+  text: { paddingVertical: 6, paddingHorizontal: space.s },
+  action: { maxWidth: '38%', marginRight: space.xs },
+  dismiss: { width: size.target, height: size.target },
 });

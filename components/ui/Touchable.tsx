@@ -1,4 +1,5 @@
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -13,6 +14,15 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
+/** In a browser, Pressable takes the space bar on buttons only. Radios and tabs need it too. */
+const SPACE_PRESSES = Platform.OS === 'web' && {
+  onKeyDown(event: KeyboardEvent) {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    (event.currentTarget as HTMLElement).click();
+  },
+};
+
 /** Anything that can be tapped: big enough for a thumb, and seen and felt when pressed. */
 export function Touchable({ style, onPress, ...props }: TouchableProps) {
   return (
@@ -23,6 +33,7 @@ export function Touchable({ style, onPress, ...props }: TouchableProps) {
         haptics.tap();
         onPress?.(event);
       }}
+      {...((props.role === 'radio' || props.role === 'tab') && SPACE_PRESSES)}
       {...props}
     />
   );

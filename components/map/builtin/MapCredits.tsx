@@ -24,9 +24,7 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     paddingHorizontal: space.xs,
     borderRadius: space.xs,
-    fontSize: 10,
-    lineHeight: 14,
-    backgroundColor: 'rgba(255, 255, 255, 0.75)',
+    backgroundColor: 'rgba(255, 255, 255, 0.8)',
     pointerEvents: 'none',
   },
 });

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
 import { layout } from '@/style/theme';
 import { colors, size, space } from '@/style/tokens';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
 
 interface Props {
   title: ReactNode;
