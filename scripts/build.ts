@@ -37,7 +37,7 @@ const PARTS: Record<string, Part> = {
   pages: {
     title: 'the map and panorama pages',
     inputs: ['pages', 'scripts/pages'],
-    output: 'components/web/pages.generated.json',
+    output: 'components/web/map.generated.json',
     make: buildPages,
   },
   web: {

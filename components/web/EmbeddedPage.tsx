@@ -5,8 +5,11 @@ import { WebView } from 'react-native-webview';
 import { backendUrl } from '@/config/build';
 import { pagePath } from '@/core/bridge/pages';
 
-import pages from './pages.generated.json';
+import map from './map.generated.json';
+import panorama from './panorama.generated.json';
 import { usePageBridge, type EmbeddedPageProps } from './usePageBridge';
+
+const PAGES = { map, panorama };
 
 /** Any other origin would be handed to the system's browser before we could refuse it. */
 const EVERY_ORIGIN = ['*'];
@@ -16,7 +19,7 @@ export function EmbeddedPage<Command, Event>(props: EmbeddedPageProps<Command, E
   const { page, title } = props;
   const webView = useRef<WebView>(null);
   const source = useMemo(
-    () => ({ html: pages[page], baseUrl: `${backendUrl}/${pagePath(page)}` }),
+    () => ({ html: PAGES[page].html, baseUrl: `${backendUrl}/${pagePath(page)}` }),
     [page],
   );
   const { copy, ready, receive, restart } = usePageBridge(props, (json) =>

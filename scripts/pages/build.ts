@@ -86,8 +86,10 @@ export async function buildPages(): Promise<void> {
   const pages = await Promise.all(
     PAGE_NAMES.map(async (name) => [name, await pageHtml(name)] as const),
   );
-  await Promise.all([
-    ...pages.map(([name, html]) => update(`public/${pagePath(name)}`, html)),
-    update('components/web/pages.generated.json', JSON.stringify(Object.fromEntries(pages))),
-  ]);
+  await Promise.all(
+    pages.flatMap(([name, html]) => [
+      update(`public/${pagePath(name)}`, html),
+      update(`components/web/${name}.generated.json`, JSON.stringify({ html })),
+    ]),
+  );
 }
