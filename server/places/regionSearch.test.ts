@@ -78,6 +78,7 @@ describe('search', () => {
     ['12 rue grim', '12 Rue Grimaldi'],
     ['12 rue grimladi', '12 Rue Grimaldi'],
     ['12, rue Grimaldi, 98000 Portvieux, France', '12 Rue Grimaldi'],
+    ['12 rue Grimaldi, apt 4b', '12 Rue Grimaldi'],
     ['12bis grimaldi', '12 bis Rue Grimaldi'],
     ['rue grimaldi 12 bis', '12 bis Rue Grimaldi'],
     ['22 rue grimaldi', '22 Rue Grimaldi'],

@@ -47,6 +47,7 @@ test.each([
   ['half a word', 'zrenjani', 'Zrenjanin'],
   ['an abbreviation', 'st petersburg', 'Saint Petersburg'],
   ['a dropped apostrophe', 'xian', 'Xi’an'],
+  ['dotted initials', 'U.S.A.', 'United States'],
   ['a dropped space', 'buenosaires', 'Buenos Aires'],
   ['an added space', 'amster dam', 'Amsterdam'],
   ['a dropped letter', 'lndon', 'London'],

@@ -13,6 +13,10 @@ export const TYPE_WORDS = wordSet(`
   street road avenue boulevard square rue chemin place calle avenida bulevar camino plaza via strasse
   улица проспект переулок кошеси дангылы ulitsa prospekt pereulok koshesi dangyly`);
 
+/** These start the part of an address that is inside the building, which no map holds. */
+export const UNIT_WORDS = wordSet(`
+  apt apartment flat unit suite floor ap apto apartamento piso appt appartement etage кв квартира офис`);
+
 /** The words of a group stand for each other. */
 const SYNONYMS = `
   st saint, st street, st sankt, ste sainte, sta santa, mt mount, mt mont, ft fort, rd road,

@@ -1,7 +1,8 @@
 /** Looks one reading of a query up in one index, and scores what comes back. */
 import type { Bounds } from '@/core/geo/bounds';
-import { distanceM, type LatLon } from '@/core/geo/point';
+import { distanceM, type LatLon, METRES_PER_DEGREE } from '@/core/geo/point';
 import type { PlaceResult } from '@/core/model/place';
+import { boundsAround, gapM } from '@/server/places/extent';
 import {
   ADDRESSES_ONLY,
   CELL_SIZES_DEG,
@@ -9,7 +10,7 @@ import {
   type NameRow,
   wholeNameToken,
 } from '@/server/places/store/format';
-import type { TextReader } from '@/server/places/store/textReader';
+import { ROW_LIMIT, type TextReader } from '@/server/places/store/textReader';
 
 import { LINKING_WORDS } from './commonWords';
 import { COST, type Costs, nearness } from './costs';
@@ -43,6 +44,7 @@ export interface Match {
 export interface Ranking {
   costs: Costs;
   near?: LatLon;
+  typing?: boolean;
 }
 
 export interface Lookup extends Reading {
@@ -52,13 +54,14 @@ export interface Lookup extends Reading {
   minWeight: number;
 }
 
-/** Names read at a time. A place can fill several rows, one for each of its names. */
-const ROW_LIMIT = 16;
 const MAX_STREETS_PER_HOUSE = 16;
+
+const reaches = (bounds: Bounds, point: LatLon, withinDeg: number) =>
+  gapM(bounds, boundsAround(point, 0)) <= withinDeg * METRES_PER_DEGREE;
 
 /** The best-known matches and, if they may have crowded others out, the whole and the near ones. */
 function readNames(source: Source, { words, query, minWeight }: Lookup, near?: LatLon): NameRow[] {
-  const read = (expression: string) => source.names(expression, ROW_LIMIT, minWeight);
+  const read = (expression: string) => source.names(expression, minWeight);
   // FTS5 is slow to step through the commonest words, and `matchName` checks them anyway.
   const telling = query.filter(
     (_, index) => index === words.length - 1 || !LINKING_WORDS.has(words[index]!),
@@ -82,6 +85,7 @@ function readNames(source: Source, { words, query, minWeight }: Lookup, near?: L
   // A query that may name a state or a country is not about the towns near by.
   if (!near || (source.scale === 'world' && hasContext.includes(true))) return rows;
   for (const sizeDeg of CELL_SIZES_DEG[source.scale]) {
+    if (source.bounds && !reaches(source.bounds, near, 2 * sizeDeg)) continue;
     const cells = anyToken(cellTokensAround(near, sizeDeg));
     const nearRows = read(`${expression} AND ${cells}`);
     rows.push(...nearRows);

@@ -1,7 +1,8 @@
 /** The ways to read a query's words: as they stand, with a house number, or slightly reworded. */
+import { foldedWords } from '@/core/search/fold';
 import type { Vocabulary } from '@/server/places/store/vocabulary';
 
-import { LINKING_WORDS } from './commonWords';
+import { LINKING_WORDS, UNIT_WORDS } from './commonWords';
 import { COST } from './costs';
 
 export interface Reading {
@@ -25,6 +26,18 @@ const isPostcode = (word: string, before: readonly string[]) =>
 /** "A", "bis", or the rest of "12/1". */
 const isHouseSuffix = (word = '') => /^(.{1,3}|\d+.?)$/.test(word);
 
+const INITIALS = /^\s*(\p{L}\. ?)+\p{L}\.?\s*$/u;
+
+/** "U.S.A." is one word. */
+export const typedWords = (text: string): string[] =>
+  foldedWords(INITIALS.test(text) ? text.replace(/[. ]/g, '') : text);
+
+/** Either word of "apt 4b", after a house number. */
+const isUnit = (words: readonly string[], index: number) =>
+  [index, index - 1].some(
+    (at) => UNIT_WORDS.has(words[at] ?? '') && words.slice(0, at).some(isNumber),
+  );
+
 /** Each number in turn as the house's: "18 de Julio 1234" has one in the street's name too. */
 export function houseReadings({ words, openEnded, cost }: Reading): Reading[] {
   return words
@@ -45,8 +58,12 @@ export function houseReadings({ words, openEnded, cost }: Reading): Reading[] {
     .slice(0, MAX_HOUSE_READINGS);
 }
 
-/** With two words joined, one word split, or the linking words or a postcode left out. */
-export function rewordings({ words, openEnded }: Reading, vocabulary: Vocabulary): Reading[] {
+/** With two words joined, one word split, or linking words, a postcode or a flat left out. */
+export function rewordings(
+  { words, openEnded }: Reading,
+  vocabulary: Vocabulary,
+  typing = false,
+): Reading[] {
   const respaced: { words: string[]; weight: number }[] = [];
   const offer = (start: number, count: number, parts: string[]) => {
     const weight = Math.min(...parts.map((part) => vocabulary.weightOf(part)));
@@ -61,7 +78,10 @@ export function rewordings({ words, openEnded }: Reading, vocabulary: Vocabulary
     if (next) offer(index, 2, [word + next]);
     // "Landstr. 5": German joins the abbreviation to the name.
     if (word.endsWith('str')) offer(index, 1, [`${word}asse`]);
-    if (isNumber(word)) return;
+    // "Tilbur" is on its way to Tilburg, and is not "til bur".
+    const isUnderWay =
+      typing && !next && !vocabulary.weightOf(word) && vocabulary.bestWeightFrom(word) > 0;
+    if (isNumber(word) || isUnderWay) return;
     for (let cut = MIN_PART_LETTERS; cut <= word.length - MIN_PART_LETTERS; cut++) {
       offer(index, 1, [word.slice(0, cut), word.slice(cut)]);
     }
@@ -69,7 +89,9 @@ export function rewordings({ words, openEnded }: Reading, vocabulary: Vocabulary
 
   const shortened = [
     words.filter((word) => !LINKING_WORDS.has(word)),
-    words.filter((word, index) => !isPostcode(word, words.slice(0, index))),
+    words.filter(
+      (word, index) => !isPostcode(word, words.slice(0, index)) && !isUnit(words, index),
+    ),
   ].filter((kept) => kept.length > 0 && kept.length < words.length);
 
   const likeliest = respaced.sort((a, b) => b.weight - a.weight).slice(0, MAX_VARIANTS);

@@ -2,13 +2,11 @@
 import type { SearchRequest } from '@/core/api/requests';
 import { distanceM } from '@/core/geo/point';
 import type { PlaceResult } from '@/core/model/place';
-import { foldedWords } from '@/core/search/fold';
-
 import { couldBeSamePlace } from '@/server/places/samePlace';
 
 import { COST, SUBMITTED_COSTS, TOP_WEIGHT, TOWN_WEIGHT, TYPING_COSTS } from './costs';
 import type { Match, Ranking, Source } from './findMatches';
-import type { Reading } from './readings';
+import { type Reading, typedWords } from './readings';
 import { searchSource } from './searchSource';
 import { type Leniency, typoCost, typosAllowed } from './terms';
 
@@ -62,7 +60,6 @@ function distinctPlaces(matches: readonly Match[]): PlaceResult[] {
     seen.push(match);
 
     const place = match.house ?? match.source.place(match.placeId);
-    if (!place) continue;
     const isCopy = (other: (typeof listed)[number]) =>
       other.place.placeRef === place.placeRef ||
       ((other.match.foldedName === match.foldedName || other.place.name === place.name) &&
@@ -83,10 +80,10 @@ export function searchPlaces(
   sources: readonly Source[],
   { text, near, typing }: SearchRequest,
 ): PlaceResult[] {
-  const words = foldedWords(text).slice(0, MAX_WORDS);
+  const words = typedWords(text).slice(0, MAX_WORDS);
   if (words.length === 0) return [];
   const plain: Reading = { words, openEnded: true, cost: 0 };
-  const ranking: Ranking = { costs: typing ? TYPING_COSTS : SUBMITTED_COSTS, near };
+  const ranking: Ranking = { costs: typing ? TYPING_COSTS : SUBMITTED_COSTS, near, typing };
 
   const guessGap = MAX_GUESS_GAP[words.length === 1 ? 'oneWord' : 'severalWords'];
 
@@ -100,7 +97,7 @@ export function searchPlaces(
   }
   promoteExactMatch(matches);
 
-  const places = distinctPlaces(matches);
-  if (near) for (const place of places) place.distanceM = Math.round(distanceM(near, place));
-  return places;
+  return distinctPlaces(matches).map((place) =>
+    near ? { distanceM: Math.round(distanceM(near, place)), ...place } : place,
+  );
 }

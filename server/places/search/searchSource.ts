@@ -48,6 +48,14 @@ function termsOf(
     : query;
 }
 
+/** Leaves out what the earlier passes have looked up: terms that cost less than `leastCost`. */
+function withNewTerms(query: Term[][], leastCost: number): Term[][] | undefined {
+  const isNew = ({ cost }: Term) => cost >= leastCost;
+  const [first, second] = query.filter((terms) => terms.some(isNew));
+  if (!first) return undefined;
+  return second ? query : query.map((terms) => (terms === first ? terms.filter(isNew) : terms));
+}
+
 /** "De" and "la" are also the codes of a country and a state, but only at the end of a query. */
 const mayNameSurroundings = (query: readonly Term[][]) =>
   query.some((terms, index) =>
@@ -67,20 +75,20 @@ export function searchSource(
 ): Match[] {
   const floor = minScore - bestNearness(source, ranking.near);
   const texts =
-    pass.typos === 1 ? [plain, ...rewordings(plain, source.vocabularies.name)] : [plain];
+    pass.typos === 1
+      ? [plain, ...rewordings(plain, source.vocabularies.name, ranking.typing)]
+      : [plain];
   const readings = source.house
     ? [...texts, ...texts.flatMap(houseReadings)].slice(0, MAX_READINGS)
     : texts;
 
   const matches: Match[] = [];
   for (const reading of readings) {
-    const query = termsOf(source, reading, {
-      context: pass.context && reading.words.length > 1,
-      // One liberty at a time: a reworded query has no typos.
-      typos: reading.cost ? 0 : pass.typos,
-      costs: ranking.costs,
-      floor,
-    });
+    // One liberty at a time: a reworded query has no typos.
+    const typos = reading.cost ? 0 : pass.typos;
+    const context = pass.context && reading.words.length > 1;
+    let query = termsOf(source, reading, { context, typos, costs: ranking.costs, floor });
+    if (query && typos) query = withNewTerms(query, COST.abbreviation);
     if (!query || (pass.context && !pass.typos && !mayNameSurroundings(query))) continue;
 
     // What a lenient pass adds to the earlier ones costs at least this much.

@@ -10,7 +10,7 @@ type Parameter = string | number;
 /** Never creates the file. Being immutable spares every query its locks, most of its cost. */
 export function openReadOnly(file: string): Database {
   const db = new Libsql(`${pathToFileURL(file).href}?mode=ro&immutable=1`);
-  db.exec('PRAGMA cache_size = -32768');
+  db.exec('PRAGMA cache_size = -8192');
   return db;
 }
 
