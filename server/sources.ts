@@ -52,6 +52,8 @@ export interface Caller {
   languages: string[];
   /** Aborts when the client goes away. */
   signal: AbortSignal;
+  /** By `performance.now()`. Deadlines count from here, as the client's own does. */
+  arrivedAtMs: number;
 }
 
 export interface Geocoder {
@@ -69,11 +71,11 @@ export interface Router {
 }
 
 export interface StreetView {
-  pano(request: PanoRequest, signal: AbortSignal): Promise<PanoReply>;
+  pano(request: PanoRequest, caller: Caller): Promise<PanoReply>;
   image(
     panoId: string,
     face: PanoFace,
-    signal: AbortSignal,
+    caller: Caller,
   ): Promise<{ contentType: string; body: Buffer }>;
 }
 

@@ -1,7 +1,6 @@
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { serializerCompiler } from 'fastify-type-provider-zod';
 
 import { PARTIAL_RESULTS_HEADER } from '@/core/api/replies';
 import { Answers } from '@/server/answers/answers';
@@ -52,7 +51,6 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
     frameworkErrors: (error, _request, reply) => sendError(error, reply, warn),
   });
   app.addHook('preHandler', takeTurns());
-  app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler((error: Error, _request, reply) => sendError(error, reply, warn));
   app.setNotFoundHandler(() => {
     throw new Failure('not_found', 'There is nothing at this address.');

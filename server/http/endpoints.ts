@@ -1,5 +1,6 @@
 /** The JSON endpoints and the panorama relay. docs/api.md describes them. */
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { z } from 'zod';
 
 import {
   healthSchema,
@@ -23,15 +24,25 @@ import {
   textQuery,
 } from './queries';
 
+declare module 'fastify' {
+  interface FastifyRequest {
+    arrivedAtMs: number;
+  }
+}
+
 interface Query {
   Querystring: Record<string, unknown>;
 }
 
-const replying = (schema: object) => ({ schema: { response: { 200: schema } } });
+/** Fastify compiles a serialiser from the schema, and leaves out any field that it lacks. */
+const replying = (schema: z.ZodType) => ({
+  schema: { response: { 200: z.toJSONSchema(schema, { target: 'draft-7' }) } },
+});
 
 const callerOf = (request: FastifyRequest): Caller => ({
   languages: languagesOf(request.headers['accept-language']),
   signal: request.signal,
+  arrivedAtMs: request.arrivedAtMs,
 });
 
 async function unwrap<Value>(answer: Promise<Answer<Value>>, reply: FastifyReply): Promise<Value> {
@@ -41,8 +52,10 @@ async function unwrap<Value>(answer: Promise<Answer<Value>>, reply: FastifyReply
 }
 
 export function serveEndpoints(app: FastifyInstance, answers: Answers): void {
-  // Replies tell where someone is, and Google forbids storing its images.
-  app.addHook('onRequest', (_request, reply, done) => {
+  app.decorateRequest('arrivedAtMs', 0);
+  app.addHook('onRequest', (request, reply, done) => {
+    request.arrivedAtMs = performance.now();
+    // Replies tell where someone is, and Google forbids storing its images.
     reply.header('cache-control', 'no-store');
     done();
   });
@@ -77,15 +90,16 @@ export function serveEndpoints(app: FastifyInstance, answers: Answers): void {
     return answers.routes({ ...trip, headingDeg: heading }, callerOf(request));
   });
 
-  app.get<Query>('/pano', replying(panoReplySchema), ({ query, signal }) => {
+  app.get<Query>('/pano', replying(panoReplySchema), (request) => {
+    const { query } = request;
     const wanted = 'id' in query ? readQuery(panoIdQuery, query) : readQuery(pointQuery, query);
-    return answers.streetView().pano(wanted, signal);
+    return answers.streetView().pano(wanted, callerOf(request));
   });
 
   // A HEAD request would pay for an image that nobody sees.
-  app.get('/pano/image', { exposeHeadRoute: false }, async ({ query, signal }, reply) => {
-    const { id, face } = readQuery(panoImageQuery, query);
-    const { contentType, body } = await answers.streetView().image(id, face, signal);
+  app.get('/pano/image', { exposeHeadRoute: false }, async (request, reply) => {
+    const { id, face } = readQuery(panoImageQuery, request.query);
+    const { contentType, body } = await answers.streetView().image(id, face, callerOf(request));
     return reply.type(contentType).send(body);
   });
 }

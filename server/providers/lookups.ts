@@ -7,6 +7,7 @@ import { setMaxListeners } from 'node:events';
 import { LRUCache } from 'lru-cache';
 
 import { Failure } from '@/server/failure';
+import type { Caller } from '@/server/sources';
 
 /** Measured as the length of the answers' JSON. */
 const MAX_CACHE_SIZE = 4_000_000;
@@ -43,10 +44,10 @@ export class Lookups<Answer extends object> {
     }
   }
 
-  /** `signal` says that this caller has gone; the one given to `load` says that all have. */
+  /** The caller's signal says that it has gone; the one given to `load` says that all have. */
   async get(
     key: string,
-    signal: AbortSignal,
+    { signal, arrivedAtMs }: Caller,
     load: (signal: AbortSignal) => Promise<Answer>,
   ): Promise<Answer> {
     const kept = this.#cache?.get(key);
@@ -54,7 +55,8 @@ export class Lookups<Answer extends object> {
     if (signal.aborted) throw abandoned();
 
     const current = this.#runs.get(key);
-    const run = current && !current.controller.signal.aborted ? current : this.#start(key, load);
+    const run =
+      current && !current.controller.signal.aborted ? current : this.#start(key, arrivedAtMs, load);
     const leave = () => {
       if (--run.waiting === 0) run.controller.abort(abandoned());
     };
@@ -67,13 +69,18 @@ export class Lookups<Answer extends object> {
     }
   }
 
-  #start(key: string, load: (signal: AbortSignal) => Promise<Answer>): Run<Answer> {
+  #start(
+    key: string,
+    arrivedAtMs: number,
+    load: (signal: AbortSignal) => Promise<Answer>,
+  ): Run<Answer> {
     const controller = new AbortController();
     // A run may send many requests at once, and each listens to this signal.
     setMaxListeners(Infinity, controller.signal);
+    const leftMs = Math.max(0, arrivedAtMs + this.#deadlineMs - performance.now());
     const deadline = setTimeout(() => {
       controller.abort(new Failure('provider_timeout', `${this.#name} did not answer in time.`));
-    }, this.#deadlineMs);
+    }, leftMs);
     const answer = load(controller.signal)
       .then((loaded) => {
         this.#cache?.set(key, loaded);

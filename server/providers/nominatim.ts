@@ -43,7 +43,7 @@ export function createNominatim({ upstream, baseUrl, deadlineMs }: Connection): 
       };
       const url = urlOf('/search', params, caller);
       const key = urlOf('/search', { ...params, q: params.q.toLowerCase() }, caller);
-      const places = await searches.get(key, caller.signal, async (signal) =>
+      const places = await searches.get(key, caller, async (signal) =>
         upstream.readJson(await upstream.send({ url, signal }), placesFromNominatim),
       );
       return near
@@ -54,7 +54,7 @@ export function createNominatim({ upstream, baseUrl, deadlineMs }: Connection): 
     async addressAt(point, caller) {
       const params = { lat: point.lat.toFixed(5), lon: point.lon.toFixed(5), zoom: '18' };
       const url = urlOf('/reverse', params, caller);
-      const { address } = await addresses.get(url, caller.signal, async (signal) =>
+      const { address } = await addresses.get(url, caller, async (signal) =>
         upstream.readJson(await upstream.send({ url, signal }), (body) => ({
           address: addressFromNominatim(body, point),
         })),

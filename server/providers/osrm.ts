@@ -57,6 +57,6 @@ export function createOsrm({ upstream, baseUrl, deadlineMs }: Connection): Route
 
   return {
     routes: (request, caller) =>
-      lookups.get(pathOf(request), caller.signal, (signal) => ask(request, signal)),
+      lookups.get(pathOf(request), caller, (signal) => ask(request, signal)),
   };
 }

@@ -53,7 +53,7 @@ export function createOverpass({ upstream, baseUrl, deadlineMs }: Connection): N
   return {
     nearby(request, caller) {
       const data = queryOf(request);
-      return lookups.get(data, caller.signal, async (signal) => {
+      return lookups.get(data, caller, async (signal) => {
         const form = new URLSearchParams({ data });
         const reply = await upstream.send({ url: baseUrl, form, signal });
         const { remark, elements } = upstream.readJson(reply, (body) => replySchema.parse(body));

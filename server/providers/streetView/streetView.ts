@@ -124,14 +124,12 @@ export function createStreetView(
   }
 
   return {
-    async pano(request, callerSignal) {
+    async pano(request, caller) {
       // Better said now than after opening a panorama whose faces can't be fetched.
       cap.failIfSpent();
-      return panos.get(JSON.stringify(request), callerSignal, (signal) =>
-        loadPano(request, signal),
-      );
+      return panos.get(JSON.stringify(request), caller, (signal) => loadPano(request, signal));
     },
-    image: (panoId, face, callerSignal) =>
-      images.get(`${panoId} ${face}`, callerSignal, (signal) => loadImage(panoId, face, signal)),
+    image: (panoId, face, caller) =>
+      images.get(`${panoId} ${face}`, caller, (signal) => loadImage(panoId, face, signal)),
   };
 }
