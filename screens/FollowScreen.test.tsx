@@ -128,6 +128,13 @@ test('Stop releases every watcher and timer, and drops a reply that comes after 
   expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
 });
 
+test('the compass rests during a trip', async () => {
+  await startTrip();
+  expect(deviceLocation.headingWatches.size).toBe(0);
+  await press('Stop');
+  expect(deviceLocation.headingWatches.size).toBe(1);
+});
+
 test('the banner shows lanes and a close second turn', async () => {
   const lanes = [
     { maneuvers: ['straight'], valid: false },

@@ -37,12 +37,23 @@ export function watchUserDot({ location, compass, scene }: DotSources): Release 
     if (!isEqual(dot, drawn)) scene.draw({ dot });
   }
 
+  // During a trip the traveller's arrow takes the dot's place, and needs no compass.
+  let releaseCompass: Release | undefined;
+  function switchCompass(on: boolean) {
+    releaseCompass?.();
+    releaseCompass = on ? compass.watch() : undefined;
+  }
+
   const releases = [
     location.store.subscribe(draw),
     compass.store.subscribe(draw),
     location.watch('browse'),
-    compass.watch(),
+    scene.store.subscribe(({ traveller }, before) => {
+      if (!traveller !== !before.traveller) switchCompass(!traveller);
+    }),
+    () => switchCompass(false),
   ];
+  switchCompass(!scene.store.getState().traveller);
   draw();
   return () => releases.forEach((release) => release());
 }
