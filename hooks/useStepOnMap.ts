@@ -3,12 +3,9 @@ import { useEffect, useMemo } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { pointOf } from '@/core/geo/point';
 import type { Route } from '@/core/model/route';
-import { turnArrow } from '@/core/route/turnArrow';
+import { TURN_ZOOM, turnArrow } from '@/core/route/turnArrow';
 
 import { useMapDrawing } from './useMapScene';
-
-/** Close enough for a turn's arrow to be about a thumb long. */
-const TURN_ZOOM = 18;
 
 /** Flies to a step's turn and draws its arrow. */
 export function useStepOnMap(route: Route, stepIndex: number | null): void {

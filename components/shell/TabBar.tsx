@@ -16,7 +16,7 @@ const TABS = [
   { name: 'Saved', icon: 'bookmark' },
 ] as const satisfies { name: ScreenName; icon: IconName }[];
 
-export type TabName = (typeof TABS)[number]['name'];
+type TabName = (typeof TABS)[number]['name'];
 
 interface Props {
   current: ScreenName;

@@ -52,7 +52,3 @@ export const healthSchema = z.object({
   streetView: z.boolean(),
 });
 export type Health = z.infer<typeof healthSchema>;
-
-export const errorReplySchema = z.object({
-  error: z.object({ code: z.string(), message: z.string() }),
-});

@@ -17,7 +17,7 @@ export interface Path {
   at(share: number): Camera;
 }
 
-export const MAX_FLIGHT_MS = 3000;
+const MAX_FLIGHT_MS = 3000;
 export const EASE_MS = 300;
 
 /** The steepness that the paper's users liked best. */

@@ -74,7 +74,7 @@ export function projectOnGlobe(place: LatLon, camera: Camera, size: Size): Offse
 }
 
 /** How far the middle of the free part of the screen moves when the padding changes. */
-export const paddingShift = (from: Insets, to: Insets): Offset => ({
+const paddingShift = (from: Insets, to: Insets): Offset => ({
   x: (to.left - to.right - (from.left - from.right)) / 2,
   y: (to.top - to.bottom - (from.top - from.bottom)) / 2,
 });

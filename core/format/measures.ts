@@ -3,7 +3,7 @@ import type { LatLon } from '@/core/geo/point';
 import type { Units } from '@/core/model/settings';
 
 export const METRES_PER_FOOT = 0.3048;
-export const METRES_PER_MILE = 1609.344;
+const METRES_PER_MILE = 1609.344;
 const FEET_IN_TENTH_OF_MILE = 528;
 
 export function formatDistance(distanceM: number, units: Units): string {

@@ -7,6 +7,7 @@ import { bearingAt, pointAt } from '@/core/route/line';
 
 import type { Travelling } from './state';
 import { RULES } from './thresholds';
+import { NOT_OPPOSED } from './tracking';
 
 export interface FollowView {
   point: LatLon;
@@ -48,7 +49,7 @@ export function followView(
   const [best] = tracking.guesses;
   const onLine =
     !here ||
-    (tracking.onRoute && best && best.gapM <= ground.limits.snapM && best.alignment > -0.5);
+    (tracking.onRoute && best && best.gapM <= ground.limits.snapM && best.alignment > NOT_OPPOSED);
   const speedMps = here && signal !== 'lost' ? here.speedMps : 0;
   const moving = speedMps >= RULES.movingMps;
 

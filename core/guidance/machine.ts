@@ -3,6 +3,8 @@
  * sends a tick each second, fetches a route for each new `request`, and asks for a fix whenever
  * `needsFreshFix` says so.
  */
+import clamp from 'lodash/clamp';
+
 import { distanceM, type LatLon, pointOf } from '@/core/geo/point';
 import type { Route } from '@/core/model/route';
 import { lineOf } from '@/core/route/line';
@@ -31,7 +33,7 @@ function follow(
   const limits = THRESHOLDS[journey.trip.mode];
   const line = lineOf(route);
   const steps = tabulateSteps(route);
-  const alongM = Math.min(Math.max(from.alongM, 0), line.lengthM);
+  const alongM = clamp(from.alongM, 0, line.lengthM);
   return {
     ...journey,
     status: 'following',

@@ -1,4 +1,6 @@
 /** The positions that Preview plays: a traveller who keeps to each step's own time. */
+import clamp from 'lodash/clamp';
+
 import type { Fix } from '@/core/model/fix';
 import type { Route } from '@/core/model/route';
 import { bearingAt, lineOf, pointAt, stepStartM } from '@/core/route/line';
@@ -13,7 +15,7 @@ function positionAfter(route: Route, elapsedS: number): { alongM: number; speedM
     const fromM = stepStartM(route, index);
     const lengthM = stepStartM(route, index + 1) - fromM;
     if (lengthM === 0) continue;
-    const speedMps = Math.min(Math.max(lengthM / durationS, SLOWEST_MPS), FASTEST_MPS);
+    const speedMps = clamp(lengthM / durationS, SLOWEST_MPS, FASTEST_MPS);
     if (leftS < lengthM / speedMps) return { alongM: fromM + leftS * speedMps, speedMps };
     leftS -= lengthM / speedMps;
   }

@@ -14,7 +14,7 @@ export interface Trip {
 }
 
 /** `estimated` carries on from the last speed; `lost` has given that up. */
-export type Signal = 'searching' | 'good' | 'estimated' | 'lost';
+type Signal = 'searching' | 'good' | 'estimated' | 'lost';
 
 interface Underway {
   /** As planned. After a reroute, `route` is no longer the trip's own. */

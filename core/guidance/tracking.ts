@@ -36,7 +36,7 @@ export interface Ground {
 /** Smaller corrections than this aren't worth moving the marker backwards, or while standing. */
 const JITTER_M = 8;
 /** Cosine of 120°: anything but clearly the wrong way. */
-const NOT_OPPOSED = -0.5;
+export const NOT_OPPOSED = -0.5;
 
 export const startTracking = (filter: FixFilter, alongM: number): Tracking => ({
   filter,

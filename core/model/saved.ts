@@ -4,12 +4,11 @@ import { placeResultSchema } from './place';
 import { latLonSchema } from './point';
 import { TRAVEL_MODES, waypointSchema } from './route';
 
-export const MAX_NAME_LENGTH = 60;
-export const MAX_NOTE_LENGTH = 500;
+const MAX_NAME_LENGTH = 60;
+const MAX_NOTE_LENGTH = 500;
 export const MAX_RECENT_SEARCHES = 20;
 
 export const PLACE_COLOURS = ['red', 'blue', 'green', 'yellow', 'purple'] as const;
-export type PlaceColour = (typeof PLACE_COLOURS)[number];
 
 export const nameSchema = z
   .string()

@@ -1,4 +1,6 @@
 /** A route's line, measured once, so that any place on it is one number: metres from the start. */
+import clamp from 'lodash/clamp';
+
 import { bearingDeg, blendPoints, distanceM, type LatLon } from '@/core/geo/point';
 import { decodePolyline } from '@/core/geo/polyline';
 import type { Route } from '@/core/model/route';
@@ -54,7 +56,7 @@ export function pointAt({ points, alongM }: Line, atM: number): LatLon {
 
 /** The line's direction over a stretch, which smooths out its small kinks. */
 export function bearingAt(line: Line, atM: number, behindM = 2, aheadM = 8): number {
-  const centreM = Math.min(Math.max(atM, 0), line.lengthM);
+  const centreM = clamp(atM, 0, line.lengthM);
   return bearingDeg(pointAt(line, centreM - behindM), pointAt(line, centreM + aheadM));
 }
 

@@ -1,4 +1,6 @@
 /** Reading a route's steps. */
+import sumBy from 'lodash/sumBy';
+
 import type { Route, RouteStep } from '@/core/model/route';
 
 /** Whether a step only leaves the roundabout whose exit the step before has already named. */
@@ -24,7 +26,6 @@ export function stepSoonAfter(
   withinM: number,
 ): RouteStep | undefined {
   const lastIndex = exitsRoundabout(route, turnIndex + 1) ? turnIndex + 1 : turnIndex;
-  const between = route.steps.slice(turnIndex, lastIndex + 1);
-  const gapM = between.reduce((sumM, { distanceM }) => sumM + distanceM, 0);
+  const gapM = sumBy(route.steps.slice(turnIndex, lastIndex + 1), 'distanceM');
   return gapM <= withinM ? route.steps[lastIndex + 1] : undefined;
 }

@@ -5,6 +5,9 @@ import type { Route } from '@/core/model/route';
 import { lineOf, sliceLine, stepStartM } from './line';
 import { exitsRoundabout } from './steps';
 
+/** Close enough for a turn's arrow to be about a thumb long. */
+export const TURN_ZOOM = 18;
+
 const ARM_M = 25;
 const BARB_M = 7;
 const BARB_DEG = 145;

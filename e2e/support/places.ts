@@ -19,7 +19,7 @@ export async function searchFor(page, text, name = text) {
 }
 
 /** `end` is "Origin" or "Destination"; `place` is a name or `{ lat, lon }`. */
-export async function chooseEnd(page, end, place) {
+async function chooseEnd(page, end, place) {
   await resultRow(page, `${end}:`).click();
   const named = typeof place === 'string';
   await page

@@ -26,7 +26,7 @@ interface Intent {
 const EASE: Motion = { style: 'ease' };
 const ZOOM_TOLERANCE = 0.01;
 
-export const isFollowing = (mode: CameraMode): boolean => mode !== 'free' && mode !== 'centred';
+const isFollowing = (mode: CameraMode): boolean => mode !== 'free' && mode !== 'centred';
 
 /** Whether a gesture means "let me look elsewhere". A pinch or a tilt while following does not. */
 const breaksAway = (mode: CameraMode, { panned, turned }: Gesture) =>

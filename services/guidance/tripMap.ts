@@ -1,25 +1,23 @@
 /** Puts one trip on the map. A fix redraws only the traveller and how much of the line is grey. */
 import { boundsOf } from '@/core/geo/bounds';
-import { distanceM, pointOf } from '@/core/geo/point';
+import { pointOf } from '@/core/geo/point';
 import { type FollowView, followView } from '@/core/guidance/followView';
 import type { Arrived, GuidanceState, Travelling } from '@/core/guidance/state';
 import type { MapScene } from '@/core/map/scene';
 import { pointAt, sliceLine, stepStartM } from '@/core/route/line';
-import { turnArrow } from '@/core/route/turnArrow';
+import { TURN_ZOOM, turnArrow } from '@/core/route/turnArrow';
 import type { CameraController } from '@/services/camera/types';
+import { connectors } from '@/services/planner/planScene';
 import type { Scene } from '@/services/scene';
 import { colors } from '@/style/tokens';
 
 import { TICK_MS } from './feeds';
 import type { GuidanceStatus } from './types';
 
-/** A smaller gap to the road needs no dashed line. */
-const CONNECTOR_FROM_M = 10;
 /** How far past a turn its street's name goes, clear of the arrow. */
 const LABEL_AFTER_M = 50;
 /** The room that the overview leaves below the route for the Re-centre button. */
 const RECENTRE_SHARE = 0.25;
-const STEP_ZOOM = 17.5;
 
 interface Options {
   scene: Scene;
@@ -30,16 +28,11 @@ interface Options {
 }
 
 function routeParts({ trip, route, ground, status }: Travelling | Arrived): Partial<MapScene> {
-  const { line, origin } = ground;
   const { destination } = trip;
-  const gaps = [
-    [origin, pointAt(line, 0)],
-    [pointAt(line, line.lengthM), destination],
-  ] as const;
   const color = status === 'arrived' ? colors.success : colors.danger;
   return {
     routes: [{ id: 'trip', polyline: route.polyline, chosen: true }],
-    connectors: gaps.filter(([from, to]) => distanceM(from, to) > CONNECTOR_FROM_M),
+    connectors: connectors(route, ground.origin, destination),
     pins: [
       { ...pointOf(destination), id: 'destination', shape: 'pin', color, name: destination.label },
     ],
@@ -145,7 +138,7 @@ export function createTripMap({ scene, camera, northUp, pace }: Options) {
       if (!shown || !step) return;
       subject = 'step';
       drawTurn(shown, stepIndex);
-      camera.show({ ...pointOf(step), zoom: STEP_ZOOM });
+      camera.show({ ...pointOf(step), zoom: TURN_ZOOM });
     },
     close() {
       scene.erase(drawn);

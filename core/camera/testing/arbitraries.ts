@@ -9,7 +9,7 @@ export const PHONE = { width: 390, height: 780, padding: NO_INSETS };
 export const between = (min, max) =>
   fc.integer({ min: 0, max: 1e9 }).map((step) => min + ((max - min) * step) / 1e9);
 
-export const anyPoint = fc.record({ lat: between(-85, 85), lon: between(-180, 180) });
+const anyPoint = fc.record({ lat: between(-85, 85), lon: between(-180, 180) });
 
 export const anyCamera = fc
   .record({

@@ -13,7 +13,7 @@ export const at = (eastM, northM, base = { lat: 0, lon: 10 }) => ({
 });
 
 /** "0,0 0,500 300,500" as pairs. */
-export const corners = (path) =>
+const corners = (path) =>
   typeof path === 'string' ? path.split(' ').map((pair) => pair.split(',').map(Number)) : path;
 
 const lengthOf = ([x1, y1], [x2, y2]) => Math.hypot(x2 - x1, y2 - y1);
