@@ -19,11 +19,6 @@ export const roundedBounds = ({ west, south, east, north }: Bounds): Bounds => (
   north: roundedDeg(north),
 });
 
-export const cornersOf = ({ west, south, east, north }: Bounds): LatLon[] => [
-  { lat: south, lon: west },
-  { lat: north, lon: east },
-];
-
 /** The box that holds a circle. It spans every longitude where the circle nears a pole. */
 export function boundsAround({ lat, lon }: LatLon, radiusM: number): Bounds {
   const latReach = radiusM / METRES_PER_DEGREE;

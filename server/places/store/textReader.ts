@@ -10,7 +10,7 @@ import { Vocabulary } from './vocabulary';
 /** Names read at a time. A place can fill several rows, one for each of its names. */
 export const ROW_LIMIT = 16;
 /** A few megabytes for each index. */
-const CACHED = { names: 30_000, places: 8000 };
+const CACHED = { names: 12_000, places: 3000 };
 
 export interface TextReader {
   scale: Scale;
