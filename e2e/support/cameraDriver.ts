@@ -47,7 +47,7 @@ export function cameraDriver(page, gps) {
         inMap(async () => {
           const nowMs = performance.now() + 16;
           performance.now = () => nowMs;
-          for (const _ of [1, 2]) await new Promise(requestAnimationFrame);
+          for (let frame = 0; frame < 2; frame++) await new Promise(requestAnimationFrame);
         });
       await touch(page, 'touchStart', at(0));
       for (let step = 1; step <= 8; step++) {
