@@ -1,3 +1,0 @@
-import { buildPages } from './pages/build';
-
-void buildPages();
