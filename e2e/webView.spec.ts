@@ -40,7 +40,14 @@ test("the map page works as a phone loads it: alone, over http, under the backen
   const to = { center: MONTEVIDEO, zoom: 16, bearingDeg: 0, pitchDeg: 0 };
   await send({
     type: 'camera',
-    command: { type: 'move', id: 1, to, padding: NO_INSETS, motion: { style: 'jump' } },
+    command: {
+      type: 'move',
+      id: 1,
+      to,
+      padding: NO_INSETS,
+      motion: { style: 'jump' },
+      touchesHeard: 0,
+    },
   });
   const streetsDrawn = "map.queryRenderedFeatures().filter((f) => f.source === 'streets').length";
   await expect.poll(() => page.evaluate(streetsDrawn)).toBeGreaterThan(10);

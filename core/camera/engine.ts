@@ -8,7 +8,8 @@ export type Motion =
   | { style: 'glide'; durationMs: number };
 
 export type CameraCommand =
-  | { type: 'move'; id: number; to: Camera; padding: Insets; motion: Motion }
+  /** `touchesHeard` echoes the last `touched` event's count, to tell a move that crossed a touch. */
+  | { type: 'move'; id: number; to: Camera; padding: Insets; motion: Motion; touchesHeard: number }
   /** Changes the padding, and so the centre, while the picture stays where it is. */
   | { type: 'pad'; id: number; padding: Insets };
 
@@ -16,7 +17,7 @@ export type CameraEvent =
   /** The engine has started, or started again, and waits to be told where to look. */
   | { type: 'ready' }
   /** A finger came down, which ends any flight. */
-  | { type: 'touched' }
+  | { type: 'touched'; count: number }
   /** `id` is that of the last command received, so that a late event can be told from a new one. */
   | { type: 'moved'; id: number; camera: Camera; byHand: boolean }
   | { type: 'rested'; id: number; camera: Camera };

@@ -20,8 +20,11 @@ function fly(start = HOME) {
     nowMs: () => nowMs,
     requestFrame: (step) => steps.push(step),
   });
-  const move = (to, style = 'fly', padding = NO_INSETS) =>
-    pilot.obey({ type: 'move', id: ++id, to, padding, motion: { style, durationMs: 1000 } });
+  function move(to, style = 'fly', padding = NO_INSETS) {
+    const touchesHeard = events.filter(({ type }) => type === 'touched').length;
+    const motion = { style, durationMs: 1000 };
+    pilot.obey({ type: 'move', id: ++id, to, padding, motion, touchesHeard });
+  }
   const pad = (padding) => pilot.obey({ type: 'pad', id: ++id, padding });
   function wait(durationMs) {
     for (const endMs = nowMs + durationMs; nowMs < endMs;) {
@@ -112,6 +115,7 @@ test('whatever happens, it never draws under a finger and always comes to rest',
     fc.property(fc.array(action, { maxLength: 12 }), (actions) => {
       const { pilot, move, pad, wait, frames, events, camera } = fly();
       const lift = () => (pilot.fingersUp(), pilot.handRested());
+      let isHeld = false;
       for (const [kind, to, pauseMs] of actions) {
         const drawn = frames.length;
         if (kind === 'pad') pad({ ...NO_INSETS, bottom: pauseMs / 3 });
@@ -120,7 +124,8 @@ test('whatever happens, it never draws under a finger and always comes to rest',
         else if (kind === 'up') lift();
         else move(to, kind);
         wait(pauseMs);
-        if (pilot.isHeld()) expect(frames).toHaveLength(drawn);
+        isHeld = kind === 'down' || (isHeld && kind !== 'up');
+        if (isHeld) expect(frames).toHaveLength(drawn);
       }
       lift();
       wait(4000);

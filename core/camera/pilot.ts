@@ -15,6 +15,8 @@ import { repad } from './projection';
 export interface Cockpit {
   size(): Size;
   draw(camera: Camera, padding: Insets): void;
+  /** A move is about to start, so whatever is left of a gesture's inertia must stop. */
+  takeOver?(): void;
   emit(event: CameraEvent): void;
   nowMs(): number;
   requestFrame(step: () => void): void;
@@ -53,6 +55,7 @@ export function createPilot(cockpit: Cockpit) {
   let leg: Leg | null = null;
   let waiting: { to: Camera; motion: Motion } | null = null;
   let fingerDown = false;
+  let touches = 0;
   let handMoving = false;
   let frameRequested = false;
 
@@ -126,18 +129,19 @@ export function createPilot(cockpit: Cockpit) {
 
   return {
     padding: () => padding,
-    isHeld: () => fingerDown,
     isFlying: () => leg !== null,
 
     obey(command: CameraCommand): void {
       id = command.id;
       wantedPadding = command.padding;
-      if (command.type === 'pad') {
+      // A move that was still on its way when a finger came down is ended by it too.
+      if (command.type === 'pad' || (camera && command.touchesHeard < touches)) {
         leg = null;
         settle();
       } else if (fingerDown && camera) {
         waiting = command;
       } else {
+        cockpit.takeOver?.();
         start(command.to, command.motion);
       }
     },
@@ -146,7 +150,7 @@ export function createPilot(cockpit: Cockpit) {
       if (fingerDown) return;
       fingerDown = true;
       leg = null;
-      cockpit.emit({ type: 'touched' });
+      cockpit.emit({ type: 'touched', count: ++touches });
     },
 
     /** The last finger has lifted. */

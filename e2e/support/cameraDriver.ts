@@ -10,6 +10,17 @@ export function cameraDriver(page, gps) {
     const [x, y] = await centre();
     return [x + dx, y + dy];
   };
+  /** Lets the page's clock gain 100 ms a frame at most, so a stall can't skip a whole flight. */
+  const paceClock = () =>
+    inMap(() => {
+      let [nowMs, frameMs] = [performance.now(), Date.now()];
+      performance.now = () => nowMs;
+      (function tick() {
+        nowMs += Math.min(100, Date.now() - frameMs);
+        frameMs = Date.now();
+        requestAnimationFrame(tick);
+      })();
+    });
   const tapAt = (point, atMs) => [
     [atMs, 'touchStart', [point]],
     [atMs + 30, 'touchEnd'],
@@ -101,6 +112,7 @@ export function cameraDriver(page, gps) {
     },
     /** The touch comes from inside the page, since a busy machine may deliver a real one too late. */
     async touchInFlight(start) {
+      await paceClock();
       const touched = inMap(async () => {
         const from = window.map.getZoom();
         while (window.map.getZoom() > from - 0.5) await window.map.once('move');
@@ -113,6 +125,7 @@ export function cameraDriver(page, gps) {
     },
 
     async record(start) {
+      await paceClock();
       await inMap(() => {
         window.cameras = [];
         window.map.on('move', () => {

@@ -23,7 +23,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
 /** The app's services, with the real pilot as the engine. */
-async function start({ ready = true } = {}) {
+async function start({ ready = true, bridgeMs = 0 } = {}) {
   const services = await createServices(createFakePlacesApi());
   const { camera } = services;
   const frames = [];
@@ -31,7 +31,7 @@ async function start({ ready = true } = {}) {
   const pilot = createPilot({
     size: () => SIZE,
     draw: (view, padding) => frames.push({ view, padding }),
-    emit: report,
+    emit: bridgeMs ? (event) => setTimeout(report, bridgeMs, event) : report,
     nowMs: () => Date.now(),
     requestFrame: (step) => setTimeout(step, 16),
   });
@@ -70,6 +70,15 @@ async function start({ ready = true } = {}) {
 }
 
 describe('drawers and the keyboard', () => {
+  test('one that opens while a touch is crossing the bridge does not restart the flight', async () => {
+    const { camera, view, tap } = await start({ bridgeMs: 200 });
+    camera.show({ lat: 51.13, lon: 71.43, kind: 'address' });
+    await wait(400);
+    camera.cover('bottom', 300);
+    await tap();
+    expect(view().zoom).toBeLessThan(8);
+  });
+
   test('a route is fitted again as they come and go, until the user moves the map', async () => {
     const { camera, heightOf, moveByHand } = await start();
     const southEnd = { lat: BOX.south, lon: 2.3 };

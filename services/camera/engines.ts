@@ -16,6 +16,7 @@ export interface EngineListener {
 export function createEngines(start: Camera, only: EngineName | null, listener: EngineListener) {
   const view = createStore<Camera>(() => start);
   const ready: Partial<Record<EngineName, CameraEngine>> = {};
+  const touchesHeard: Record<EngineName, number> = { builtIn: 0, google: 0 };
   const choose = (camera: Camera, current: EngineName) => only ?? engineFor(camera, current);
   let active = choose(start, 'google');
   /** The engine that takes over once it has drawn the present view. */
@@ -25,14 +26,9 @@ export function createEngines(start: Camera, only: EngineName | null, listener: 
   let atRest = true;
   let id = 0;
 
-  const jump = (name: EngineName) =>
-    ready[name]?.send({
-      type: 'move',
-      id,
-      to: view.getState(),
-      padding,
-      motion: { style: 'jump' },
-    });
+  const sendMove = (name: EngineName, to: Camera, motion: Motion) =>
+    ready[name]?.send({ type: 'move', id, to, padding, motion, touchesHeard: touchesHeard[name] });
+  const jump = (name: EngineName) => sendMove(name, view.getState(), { style: 'jump' });
 
   function activate(name: EngineName) {
     active = name;
@@ -47,7 +43,7 @@ export function createEngines(start: Camera, only: EngineName | null, listener: 
     const engine = ready[active];
     atRest = !engine;
     goal = engine ? { to, motion } : null;
-    if (engine) return engine.send({ type: 'move', id, to, padding, motion });
+    if (engine) return sendMove(active, to, motion);
     // Nobody can watch a flight yet, so the engine will simply start there.
     view.setState(to);
     activate(choose(to, active));
@@ -76,6 +72,7 @@ export function createEngines(start: Camera, only: EngineName | null, listener: 
   }
 
   function report(name: EngineName, engine: CameraEngine, event: CameraEvent) {
+    if (event.type === 'touched') touchesHeard[name] = event.count;
     if (event.type === 'ready') {
       ready[name] = engine;
       if (name === active && goal) view.setState(goal.to);

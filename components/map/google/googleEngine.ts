@@ -66,6 +66,10 @@ export function createGoogleEngine({ map, size, emit, requestPadding }: Wiring) 
       redraw();
       requestPadding(wantedPadding);
     },
+    takeOver() {
+      byHand = false;
+      epoch++;
+    },
   });
 
   async function read(receive: (actual: Camera) => void) {
@@ -80,13 +84,9 @@ export function createGoogleEngine({ map, size, emit, requestPadding }: Wiring) 
   return {
     send(command: CameraCommand): void {
       if (!isEqual(command.padding, wantedPadding)) wantedPadding = command.padding;
-      if (command.type === 'move' && !pilot.isHeld()) {
-        byHand = false;
-        epoch++;
-      }
+      pilot.obey(command);
       // Also under a resting finger, as in a long press, so that the sheet doesn't hide the logo.
       if (!byHand) requestPadding(wantedPadding);
-      pilot.obey(command);
     },
 
     paddingApplied(padding: Insets): void {

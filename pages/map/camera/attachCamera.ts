@@ -46,6 +46,12 @@ export function attachCamera(
       map.jumpTo({ ...toMapLibre(camera), padding });
       map.getCanvas().style.opacity = '1';
     },
+    takeOver() {
+      if (!byHand) return;
+      byHand = false;
+      map.stop();
+      endGesture();
+    },
   });
 
   map.getCanvas().style.opacity = '0';
@@ -82,12 +88,5 @@ export function attachCamera(
   map.on('resize', () => pilot.correct(readCamera(map)));
 
   emit({ type: 'ready' });
-  return (command) => {
-    if (command.type === 'move' && byHand && !pilot.isHeld()) {
-      byHand = false;
-      map.stop();
-      endGesture();
-    }
-    pilot.obey(command);
-  };
+  return pilot.obey;
 }
