@@ -88,5 +88,5 @@ export function attachCamera(
   map.on('resize', () => pilot.correct(readCamera(map)));
 
   emit({ type: 'ready' });
-  return pilot.obey;
+  return (command) => pilot.obey(command);
 }
