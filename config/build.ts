@@ -11,7 +11,7 @@ export interface BuildSettings {
 
 const settings = Constants.expoConfig?.extra as Partial<BuildSettings> | undefined;
 
-/** Without a setting, the web app calls the backend that served it. */
+/** Without a setting, the web app calls the backend that served it, and a simulator its host. */
 export const backendUrl: string =
   settings?.backendUrl ?? (Platform.OS === 'web' ? location.origin : 'http://localhost:8080');
 
