@@ -4,7 +4,7 @@ import { formatDistance } from '@/core/format/measures';
 import { distanceM, type LatLon } from '@/core/geo/point';
 import { lineOf } from '@/core/route/line';
 import type { Trip } from '@/services/guidance/types';
-import { MY_LOCATION } from '@/services/planner/plan';
+import { isSameTrip, MY_LOCATION } from '@/services/planner/plan';
 
 import { useHealth } from './useHealth';
 import { useUnits } from './useUnits';
@@ -29,7 +29,8 @@ export function useStartTrip(): (trip: Trip) => Promise<void> {
     const plan = planner.store.getState();
     const user = await location.locate();
     // Finding the position can take a while, and the user may have moved on to something else.
-    if (plan !== planner.store.getState() || guidance.status.getState().state !== 'idle') return;
+    const stillWanted = isSameTrip(plan, planner.store.getState());
+    if (!stillWanted || guidance.status.getState().state !== 'idle') return;
     const awayM = user ? gapM(user, trip) : Infinity;
     if (awayM <= WITHIN_REACH_M || (user && plan.origin?.source === 'device')) {
       return guidance.start(trip);

@@ -86,8 +86,7 @@ export function createPlanner(dependencies: Dependencies): Planner {
       destination: located(destination),
     };
     originDropped = !ends.origin;
-    // Any new plan cancels a Start that is waiting for this same position.
-    if (ends.origin !== origin || ends.destination !== destination) store.setState(ends);
+    store.setState(ends);
   }
 
   function change(parts: Partial<Plan>) {

@@ -29,6 +29,16 @@ export type CompletePlan = Plan & Record<EndName, RouteEnd & { point: LatLon }>;
 export const isComplete = (plan: Plan): plan is CompletePlan =>
   !!plan.origin?.point && !!plan.destination?.point;
 
+const isSameEnd = (a: RouteEnd | null, b: RouteEnd | null): boolean =>
+  a === b || (a?.source === 'device' && b?.source === 'device');
+
+/** Whether both ask for the same trip, wherever "My location" has got to meanwhile. */
+export const isSameTrip = (a: Plan, b: Plan): boolean =>
+  isSameEnd(a.origin, b.origin) &&
+  isSameEnd(a.destination, b.destination) &&
+  a.mode === b.mode &&
+  a.chosenPolyline === b.chosenPolyline;
+
 export const MY_LOCATION: RouteEnd = { label: 'My location', source: 'device', point: null };
 
 export const placeEnd = (place: Waypoint): RouteEnd => ({
