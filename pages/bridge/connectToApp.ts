@@ -1,4 +1,7 @@
 /** A page's side of the bridge to `EmbeddedPage`, in a WebView or an iframe. */
+import attempt from 'lodash/attempt';
+import isPlainObject from 'lodash/isPlainObject';
+
 import type { PageMessage } from '@/core/bridge/pages';
 
 declare global {
@@ -23,8 +26,10 @@ function post(message: PageMessage<unknown>): void {
 export function connectToApp<Command, Event>(onCommand: (command: Command) => void): App<Event> {
   window.addEventListener('message', ({ source, data }) => {
     // A WebView's page is its own parent, and the app's injected script posts from inside it.
-    if (source === window.parent && typeof data === 'string')
-      onCommand(JSON.parse(data) as Command);
+    if (source !== window.parent) return;
+    // Other scripts post here too, such as a browser's extensions.
+    const command: unknown = attempt(JSON.parse, data);
+    if (isPlainObject(command)) onCommand(command as Command);
   });
   post({ kind: 'ready' });
   return {

@@ -61,7 +61,7 @@ export function createMap(look: MapLook, app: App<MapEvent>): (command: MapComma
     void styled.then(() => {
       if (command.type === 'scene') {
         for (const draw of [lines.draw, ...markers]) draw(command.parts);
-      } else {
+      } else if (command.type === 'look') {
         map.setStyle(withSceneSources(map.getStyle(), mapStyle(command.look)), { validate: false });
         lines.repaint();
       }
