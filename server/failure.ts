@@ -28,3 +28,5 @@ export class Failure extends Error {
     return this.code.startsWith('provider_');
   }
 }
+
+export const abandoned = (): Failure => new Failure('abandoned', 'The client has gone.');

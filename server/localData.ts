@@ -20,8 +20,8 @@ function openRegion({ id, sample, ...steps }: RegionPlan, engine: Engine | undef
   const route = engine && steps.routes && openRouter(engine, steps.routes.folder);
   const region: Region = {
     info: { id, name, bounds, center, sample: sample !== undefined, routing: route !== undefined },
-    async routes(request) {
-      const routes = (await route?.(request)) ?? [];
+    async routes(request, signal) {
+      const routes = (await route?.(request, signal)) ?? [];
       return sample ? routes.map((each) => ({ ...each, sample: true })) : routes;
     },
   };

@@ -23,8 +23,11 @@ export interface PlaceIndex {
 
 export interface Region {
   info: RegionInfo;
-  /** Empty when no road joins the ends, and wherever `info.routing` is false. */
-  routes(request: RouteRequest<RoutedMode>): Promise<Route[]>;
+  /**
+   * Empty when no road joins the ends, and wherever `info.routing` is false. A route that is still
+   * waiting its turn when `signal` aborts is dropped.
+   */
+  routes: (request: RouteRequest<RoutedMode>, signal?: AbortSignal) => Promise<Route[]>;
 }
 
 /** Everything that the backend answers from its data folder. */

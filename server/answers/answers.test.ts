@@ -7,7 +7,13 @@ import {
   startOverpassStandIn,
 } from '@/server/testing/osmStandIns';
 import { refuse } from '@/server/testing/standIn';
-import { at, between, closedAfterTest, startTestBackend } from '@/server/testing/testBackend';
+import {
+  at,
+  between,
+  closedAfterTest,
+  startTestBackend,
+  until,
+} from '@/server/testing/testBackend';
 
 const names = ({ body }) => body.map(({ name }) => name);
 const cafes = (point) => `/search?category=cafes&${at(point)}&radius=1500`;
@@ -61,6 +67,31 @@ describe('with online services', () => {
       expect(names(await get(`/search?q=${typed}&suggest=1`))).toEqual(['Sample Café']);
     }
     expect(sent()).toBe(0);
+  });
+
+  it('asks Nominatim only for a text with a letter or a digit, in any script', async () => {
+    const { get, sent } = await startOnline();
+    const search = (text) => get(`/search?q=${encodeURIComponent(text)}`);
+    for (const text of ['🍕🍕', '?!', '" * "']) {
+      expect(await search(text)).toMatchObject({ status: 200, body: [] });
+    }
+    expect(sent()).toBe(0);
+    for (const text of ['東京', '𞤀𞤣', '#9']) await search(text);
+    expect(sent()).toBe(3);
+  });
+
+  it("tells a region when a route's client has gone", async () => {
+    const local = memoryData();
+    const routes = (local.regions[0].routes = jest.fn(() => new Promise(() => undefined)));
+    const { get } = await startOnline(local);
+    const client = new AbortController();
+    const asking = get(trip(OWN_TOWN), { signal: client.signal });
+    await until(() => routes.mock.lastCall);
+    const [, signal] = routes.mock.lastCall;
+    expect(signal.aborted).toBe(false);
+    client.abort();
+    await expect(asking).rejects.toThrow();
+    await until(() => signal.aborted);
   });
 
   it("answers inside the user's own region without them", async () => {

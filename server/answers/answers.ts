@@ -20,6 +20,9 @@ export interface Answer<Value> {
   partial?: true;
 }
 
+/** Nominatim can match nothing else, and a public server's turns are scarce. */
+const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
+
 const covers = ({ info }: Region, points: LatLon[]) =>
   points.every((point) => contains(info.bounds, point));
 
@@ -57,7 +60,7 @@ export class Answers {
   async search(request: SearchRequest, caller: Caller): Promise<Answer<PlaceResult[]>> {
     const { places } = this.#local;
     const { geocoder } = this.#online;
-    if (!geocoder) return { value: places.search(request) };
+    if (!geocoder || !LETTER_OR_DIGIT.test(request.text)) return { value: places.search(request) };
 
     const isOwn = (id: string) => this.#ownRegions.some(({ info }) => info.id === id);
     const merged = geocoder
@@ -96,7 +99,7 @@ export class Answers {
     const router = this.#online.routers[mode];
     for (const region of router ? this.#ownRegions : this.#local.regions) {
       if (!covers(region, [trip.from, trip.to])) continue;
-      const routes = await region.routes(request);
+      const routes = await region.routes(request, caller.signal);
       if (routes.length > 0) return routes;
     }
     // Also reached when both ends are in a region, but the only way between them leaves it.

@@ -6,13 +6,11 @@ import { setMaxListeners } from 'node:events';
 
 import { LRUCache } from 'lru-cache';
 
-import { Failure } from '@/server/failure';
+import { abandoned, Failure } from '@/server/failure';
 import type { Caller } from '@/server/sources';
 
 /** Measured as the length of the answers' JSON. */
 const MAX_CACHE_SIZE = 4_000_000;
-
-const abandoned = () => new Failure('abandoned', 'The client has gone.');
 
 export interface LookupOptions {
   deadlineMs: number;

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { RouteRequest } from '@/core/api/requests';
 import type { LatLon } from '@/core/geo/point';
 import { MAX_ROUTES, type Route, type RoutedMode } from '@/core/model/route';
+import { HEADING_TOLERANCE_DEG, preferringHeading } from '@/server/routes/heading';
 import { routesFromOsrm } from '@/server/routes/osrmReply';
 import type { Router } from '@/server/sources';
 
@@ -13,7 +14,6 @@ import type { Connection } from './upstream';
 const KEEP_MS = 10 * 60_000;
 /** With no limit, OSRM routes a point in mid-ocean from some far coast. */
 const SNAP_RADIUS_M = 5000;
-const HEADING_TOLERANCE_DEG = 45;
 /** OSRM ignores these, but a proxy in front of several servers may choose by them. */
 const PROFILES: Record<RoutedMode, string> = { drive: 'driving', walk: 'foot', bicycle: 'bike' };
 
@@ -38,7 +38,7 @@ function pathOf({ from, to, mode, headingDeg }: RouteRequest<RoutedMode>): strin
     `radiuses=${SNAP_RADIUS_M};${SNAP_RADIUS_M}`,
   ];
   if (headingDeg !== undefined) {
-    options.push(`bearings=${Math.round(headingDeg)},${HEADING_TOLERANCE_DEG};`);
+    options.push(`bearings=${headingDeg},${HEADING_TOLERANCE_DEG};`);
   }
   return `/route/v1/${PROFILES[mode]}/${lonLat(from)};${lonLat(to)}?${options.join('&')}`;
 }
@@ -46,17 +46,14 @@ function pathOf({ from, to, mode, headingDeg }: RouteRequest<RoutedMode>): strin
 export function createOsrm({ upstream, baseUrl, deadlineMs }: Connection): Router {
   const lookups = new Lookups<Route[]>(upstream.name, { deadlineMs, keepMs: KEEP_MS });
 
-  async function ask(request: RouteRequest<RoutedMode>, signal: AbortSignal): Promise<Route[]> {
-    const reply = await upstream.send({ url: baseUrl + pathOf(request), signal });
-    // "No route" arrives as HTTP 400.
-    const routes = upstream.readJson(reply, readRoutes, [200, 400]);
-    // A heading rules roads out, perhaps all that are in reach.
-    const worthRetrying = routes.length === 0 && request.headingDeg !== undefined;
-    return worthRetrying ? ask({ ...request, headingDeg: undefined }, signal) : routes;
-  }
-
   return {
     routes: (request, caller) =>
-      lookups.get(pathOf(request), caller, (signal) => ask(request, signal)),
+      preferringHeading(request.headingDeg, (headingDeg) => {
+        const url = baseUrl + pathOf({ ...request, headingDeg });
+        return lookups.get(url, caller, async (signal) =>
+          // "No route" arrives as HTTP 400.
+          upstream.readJson(await upstream.send({ url, signal }), readRoutes, [200, 400]),
+        );
+      }),
   };
 }

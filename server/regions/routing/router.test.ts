@@ -1,4 +1,5 @@
 import { mkdirSync } from 'node:fs';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { scratchFolder } from '@/server/regions/testing/scratch';
 import { tinyTown } from '@/server/regions/testing/tinyTown';
@@ -51,6 +52,28 @@ async function routerOf(drivingSide, origin?) {
     route({ from: town.at(...from), to: town.at(...to), mode, headingDeg });
 }
 
+test('a route whose client has gone is dropped from the queue, and frees no busy thread', async () => {
+  const running = [];
+  class Actor {
+    route = () => new Promise((resolve) => running.push(() => resolve({ code: 'NoRoute' })));
+  }
+  const route = openRouter({ Actor }, 'graph');
+  const trip = { from: { lat: 0, lon: 0 }, to: { lat: 0, lon: 1 }, mode: 'drive' };
+  const client = new AbortController();
+  const left = Promise.allSettled([1, 2, 3].map(() => route(trip, client.signal)));
+  const waiting = route(trip);
+  client.abort();
+  await nextTurn();
+  expect(running).toHaveLength(2);
+
+  running.splice(0).forEach((finish) => finish());
+  expect((await left)[2].reason).toMatchObject({ code: 'abandoned' });
+  await nextTurn();
+  expect(running).toHaveLength(1);
+  running[0]();
+  expect(await waiting).toEqual([]);
+});
+
 (hasEngine ? describe : describe.skip)('routes in a region', () => {
   let route;
   let routeOnLeft;
@@ -90,6 +113,10 @@ async function routerOf(drivingSide, origin?) {
   test('a route sets out the way the traveller is moving', async () => {
     expect(await lengthM([350, 400], [250, 400], 'drive', 270)).toBeCloseTo(100, -1);
     expect(await lengthM([350, 400], [250, 400], 'drive', 90)).toBeGreaterThan(150);
+  });
+
+  test('a heading that rounds to 360 is north', async () => {
+    expect(await lengthM([400, 550], [400, 450], 'drive', 359.8)).toBeGreaterThan(150);
   });
 
   test('a heading that no road has still gets a route', async () => {

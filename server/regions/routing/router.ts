@@ -2,10 +2,12 @@
 import PQueue from 'p-queue';
 
 import type { RouteRequest } from '@/core/api/requests';
-import { wrap360 } from '@/core/geo/angles';
 import { pointOf } from '@/core/geo/point';
 import { MAX_ROUTES, type Route, type RoutedMode } from '@/core/model/route';
+import { abandoned } from '@/server/failure';
+import { HEADING_TOLERANCE_DEG, preferringHeading } from '@/server/routes/heading';
 import { routesFromOsrm } from '@/server/routes/osrmReply';
+import type { Region } from '@/server/sources';
 
 import { engineConfig, type Engine } from './engine';
 
@@ -16,7 +18,6 @@ const COSTINGS: Record<RoutedMode, string> = {
 };
 /** Valhalla's own reach is 35 km, which gives a point at sea a route. */
 const SNAP_M = 500;
-const HEADING_TOLERANCE_DEG = 60;
 /** How Valhalla says that no road is near an end, or that none joins the ends. */
 const NO_ROUTE =
   /NoRoute|NoSegment|DistanceExceeded|No suitable edges|No path|unconnected|max distance/i;
@@ -24,12 +25,12 @@ const NO_ROUTE =
 /** Routes run in Node's pool of four threads. Two stay free for files and look-ups of names. */
 const queue = new PQueue({ concurrency: 2 });
 
-export function openRouter({ Actor }: Engine, graphFolder: string) {
+export function openRouter({ Actor }: Engine, graphFolder: string): Region['routes'] {
   const actor = new Actor(engineConfig(graphFolder));
 
   async function ask({ from, to, mode, headingDeg }: RouteRequest<RoutedMode>): Promise<Route[]> {
     const facing = headingDeg !== undefined && {
-      heading: Math.round(wrap360(headingDeg)),
+      heading: headingDeg,
       heading_tolerance: HEADING_TOLERANCE_DEG,
     };
     const query = {
@@ -50,10 +51,12 @@ export function openRouter({ Actor }: Engine, graphFolder: string) {
     }
   }
 
-  return (request: RouteRequest<RoutedMode>): Promise<Route[]> =>
-    queue.add(async () => {
-      const routes = await ask(request);
-      const canRetry = routes.length === 0 && request.headingDeg !== undefined;
-      return canRetry ? ask({ ...request, headingDeg: undefined }) : routes;
-    });
+  // Not the queue's own `signal`: that would free the place of a route that still holds its thread.
+  return (request, signal) =>
+    queue.add(() =>
+      preferringHeading(request.headingDeg, (headingDeg) => {
+        if (signal?.aborted) throw abandoned();
+        return ask({ ...request, headingDeg });
+      }),
+    );
 }
