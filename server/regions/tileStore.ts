@@ -5,10 +5,10 @@ import { LRUCache } from 'lru-cache';
 import type { Bounds } from '@/core/geo/bounds';
 import type { TileReader } from '@/server/sources';
 
-import { boxOf, linesOf } from './shapes/geometry';
-import { isOnMap, keyOf, tileRange, touches, type Address } from './tiles/address';
+import { isOnMap, keyOf, touches, type Address } from './tiles/address';
 import { Block, type TileFeature, type Zooms } from './tiles/block';
 import { mergeTiles } from './tiles/encode';
+import { spread } from './tiles/spread';
 
 export interface TileWriter {
   add(feature: TileFeature): void;
@@ -36,15 +36,11 @@ export function createTileWriter(file: string, zooms: Zooms, bounds = WORLD): Ti
     add(feature) {
       if ((feature.minZoom ?? 0) <= lastOverviewZoom) overview.add(feature);
       if (zooms.max < BLOCK_ZOOM) return;
-      const { left, right, top, bottom } = tileRange(boxOf(linesOf(feature.geometry)), BLOCK_ZOOM);
-      for (let x = left; x <= right; x++) {
-        for (let y = top; y <= bottom; y++) {
-          const root: Address = [BLOCK_ZOOM, x & (2 ** BLOCK_ZOOM - 1), y];
-          const key = keyOf(root);
-          if (!blocks.has(key) && isWanted(root)) blocks.set(key, new Block(root));
-          blocks.get(key)?.add(feature);
-        }
-      }
+      spread(feature.geometry, BLOCK_ZOOM, (root, geometry) => {
+        const key = keyOf(root);
+        if (!blocks.has(key) && isWanted(root)) blocks.set(key, new Block(root));
+        blocks.get(key)?.add({ ...feature, geometry });
+      });
     },
 
     finish() {
