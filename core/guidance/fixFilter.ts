@@ -13,6 +13,11 @@ export interface Motion extends LatLon {
   courseDeg?: number;
   /** Whether the speed is the receiver's own, which is far better than one from positions. */
   measured: boolean;
+  /**
+   * The way we are moving at this very fix, and how far to trust that, from 0 to 1. A `courseDeg`
+   * worked out from positions is steadier, but still points the old way well past a hairpin.
+   */
+  latest: { courseDeg: number; trust: number };
 }
 
 export interface FixFilter {
@@ -21,6 +26,8 @@ export interface FixFilter {
   paceMps: number;
   /** Speed and course are worked out from here when the receiver gives none. */
   anchor?: Fix;
+  /** Where the receiver's speed fell to 0, for as long as the positions bear that out. */
+  stoppedAt?: Fix;
   /** The latest fixes in a row that can't be reached from the believed one. */
   doubted: readonly Fix[];
 }
@@ -31,6 +38,10 @@ export const NO_FIXES: FixFilter = { paceMps: 0, doubted: [] };
 const SCATTER_M = 25;
 /** Fixes that are delivered in a burst would otherwise imply any speed. */
 const SHORTEST_INTERVAL_S = 0.1;
+/** A move of this many times the accuracy stands out from the noise. */
+const CLEAR_MOVE = 1.5;
+/** Successive fixes share most of their error, so their hop is surer than either of them. */
+const CLEAR_HOP = 0.6;
 
 const accuracyOf = (fix: Fix): number =>
   Math.max(RULES.finestAccuracyM, fix.accuracyM ?? RULES.usualAccuracyM);
@@ -51,7 +62,7 @@ export function reachM(speedMps: number, elapsedS: number, limits: ModeThreshold
 }
 
 function canReach(from: Fix, to: Fix, paceMps: number, limits: ModeThresholds): boolean {
-  const speedMps = Math.max(paceMps, from.speedMps ?? 0, to.speedMps ?? limits.usualSpeedMps);
+  const speedMps = Math.max(paceMps, from.speedMps ?? 0, to.speedMps || limits.usualSpeedMps);
   const scatterM = SCATTER_M + Math.max(accuracyOf(from), accuracyOf(to));
   return distanceM(from, to) <= scatterM + reachM(speedMps, secondsBetween(from, to), limits);
 }
@@ -65,7 +76,7 @@ function agree([first, middle, last]: readonly Fix[], limits: ModeThresholds): b
 
 /** Speed and course from positions, over a stretch long enough to stand out from the noise. */
 function inferMotion(anchor: Fix, fix: Fix, previous: Motion | undefined) {
-  const stretchM = 1.5 * accuracyOf(fix);
+  const stretchM = CLEAR_MOVE * accuracyOf(fix);
   const movedM = distanceM(anchor, fix);
   const elapsedS = secondsBetween(anchor, fix);
   if (movedM >= stretchM) {
@@ -78,9 +89,31 @@ function inferMotion(anchor: Fix, fix: Fix, previous: Motion | undefined) {
   };
 }
 
+/** The direction of the last hop. It says less when short, and over a longer time, which hides bends. */
+function hopCourse(before: Fix, fix: Fix, speedMps: number): Motion['latest'] {
+  const elapsedS = secondsBetween(before, fix);
+  const clarity =
+    (distanceM(before, fix) * speedMps * elapsedS) / (CLEAR_HOP * accuracyOf(fix)) ** 2;
+  return {
+    courseDeg: bearingDeg(before, fix),
+    trust: Math.min(1, clarity) / Math.max(1, elapsedS),
+  };
+}
+
+/** Android reports 0 for a speed or a course that it did not measure, as on every network fix. */
+function readingsOf(fix: Fix, { believed, stoppedAt }: FixFilter) {
+  const courseDeg = fix.courseDeg || undefined;
+  if (fix.speedMps !== 0) return { speedMps: fix.speedMps, courseDeg };
+  const stop = believed?.measured ? (stoppedAt ?? fix) : undefined;
+  const stands = stop && distanceM(stop, fix) < CLEAR_MOVE * accuracyOf(fix);
+  return stands ? { speedMps: 0, stoppedAt: stop } : {};
+}
+
 function believe(fix: Fix, before: Fix, from: FixFilter, limits: ModeThresholds): FixFilter {
+  const read = readingsOf(fix, from);
   const inferred = inferMotion(from.anchor ?? fix, fix, from.believed);
-  const speedMps = fix.speedMps ?? Math.min(inferred.speedMps, limits.topSpeedMps);
+  const speedMps = read.speedMps ?? Math.min(inferred.speedMps, limits.topSpeedMps);
+  const moving = speedMps >= RULES.movingMps;
   return {
     believed: {
       lat: fix.lat,
@@ -88,11 +121,16 @@ function believe(fix: Fix, before: Fix, from: FixFilter, limits: ModeThresholds)
       timeMs: fix.timeMs,
       accuracyM: accuracyOf(fix),
       speedMps,
-      courseDeg: speedMps >= RULES.movingMps ? (fix.courseDeg ?? inferred.courseDeg) : undefined,
-      measured: fix.speedMps !== undefined,
+      courseDeg: moving ? (read.courseDeg ?? inferred.courseDeg) : undefined,
+      measured: read.speedMps !== undefined,
+      latest:
+        read.courseDeg === undefined
+          ? hopCourse(before, fix, speedMps)
+          : { courseDeg: read.courseDeg, trust: moving ? 1 : 0 },
     },
     paceMps: distanceM(before, fix) / secondsBetween(before, fix),
     anchor: inferred.anchor,
+    stoppedAt: read.stoppedAt,
     doubted: [],
   };
 }

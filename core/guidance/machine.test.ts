@@ -108,6 +108,15 @@ describe('keeping its place', () => {
     expect(t.statuses()).toEqual(['following', 'arrived']);
   });
 
+  test('a speed of 0 is a stop only until the positions move on', () => {
+    const t = traveller(STRAIGHT).go('0,0 0,100').stand(0, 110, 5);
+    const motion = () => t.state.tracking.filter.believed;
+    expect(motion()).toMatchObject({ speedMps: 0, measured: true });
+    for (const y of [120, 130, 140]) t.fix(0, y, { speedMps: 0 });
+    expect(motion()).toMatchObject({ speedMps: near(10, 1), measured: false });
+    expect(t.state.progress.alongM).toEqual(near(140));
+  });
+
   test('coarse fixes cause no reroute and no arrival', () => {
     const t = traveller(ONE_TURN).stand(0, 0, 2);
     t.stand(300, 0, 15, { accuracyM: 2800 }).stand(400, 500, 15, { accuracyM: 2800 });

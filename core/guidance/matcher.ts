@@ -51,11 +51,11 @@ export const guessAt = (alongM: number): Guess => ({
 
 /** Scores segments against one fix, given what was expected before it. */
 function scorer(motion: Motion, limits: ModeThresholds) {
-  const { courseDeg, accuracyM, measured } = motion;
+  const { courseDeg, accuracyM, latest } = motion;
   const courseEast = courseDeg === undefined ? 0 : Math.sin(toRadians(courseDeg));
   const courseNorth = courseDeg === undefined ? 0 : Math.cos(toRadians(courseDeg));
-  // A course worked out from positions lags at every corner.
-  const courseWeight = measured ? limits.courseWeight : limits.courseWeight / 2;
+  const pullEast = limits.courseWeight * latest.trust * Math.sin(toRadians(latest.courseDeg));
+  const pullNorth = limits.courseWeight * latest.trust * Math.cos(toRadians(latest.courseDeg));
   const fixVarianceM2 = accuracyM * accuracyM;
 
   return (expected: Guess, segment: NearSegment): Guess => {
@@ -70,7 +70,7 @@ function scorer(motion: Motion, limits: ModeThresholds) {
     return {
       alongM,
       varianceM2: gain * fixVarianceM2,
-      cost: expected.cost + misfit / 2 - courseWeight * alignment,
+      cost: expected.cost + misfit / 2 - segment.east * pullEast - segment.north * pullNorth,
       furthestM: alignment < 0 ? expected.furthestM : Math.max(expected.furthestM, alongM),
       backM: Math.min(expected.backM, Math.max(0, expected.furthestM - alongM)),
       gapM: Math.sqrt(gapM2),
@@ -95,10 +95,12 @@ function survivors(branches: Guess[]): Guess[] {
 /** How far the speeds at both ends of an interval say that we went, and how sure that is. */
 function travelBetween(before: Motion, now: Motion, limits: ModeThresholds) {
   const elapsedS = secondsBetween(before, now);
-  const speedMps = (before.speedMps + now.speedMps) / 2;
-  const driftMps = now.measured ? 0.7 + 0.1 * speedMps : 3 + speedMps;
+  const fasterMps = Math.max(before.speedMps, now.speedMps);
+  // A speed from positions is as the crow flies, so it errs on the slow side.
+  const speedMps = now.measured ? (before.speedMps + now.speedMps) / 2 : fasterMps;
+  const driftMps = now.measured ? 0.7 + 0.1 * speedMps : 1 + 0.5 * speedMps;
   const changeM = (Math.abs(now.speedMps - before.speedMps) * elapsedS) / 2;
-  const furthestM = reachM(Math.max(before.speedMps, now.speedMps), elapsedS, limits);
+  const furthestM = reachM(fasterMps, elapsedS, limits);
   const expectedM = speedMps * elapsedS;
   const unseenM = (furthestM - expectedM) / 4;
   return {

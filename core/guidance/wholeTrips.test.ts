@@ -19,8 +19,15 @@ const SKIES = {
   'tall streets': { scatterM: 9, accuracyM: 20, wildShare: 0.03, withinM: 50 },
 };
 
+/** What each kind of receiver makes of the true speed and course. */
+const RECEIVERS = {
+  satellite: (motion) => motion,
+  'a browser': () => ({}),
+  "Android's network": () => ({ speedMps: 0, courseDeg: 0 }),
+};
+
 /** Travels the whole route on drifting, noisy fixes, and gives the worst error in the place. */
-function travel(t, path, { scatterM, accuracyM, wildShare }, seed) {
+function travel(t, path, { scatterM, accuracyM, wildShare }, seed, receiver = 'satellite') {
   const random = seededRandom(seed);
   const normal = () => Math.sqrt(-2 * Math.log(1 - random())) * Math.cos(2 * Math.PI * random());
   let drift = [0, 0];
@@ -31,8 +38,10 @@ function travel(t, path, { scatterM, accuracyM, wildShare }, seed) {
     const wildAngle = 2 * Math.PI * random();
     t.fix(x + drift[0] + wildM * Math.sin(wildAngle), y + drift[1] + wildM * Math.cos(wildAngle), {
       accuracyM,
-      speedMps: speedMps * (1 + 0.08 * normal()),
-      courseDeg: (courseDeg + 360 + 10 * normal()) % 360,
+      ...RECEIVERS[receiver]({
+        speedMps: speedMps * (1 + 0.08 * normal()),
+        courseDeg: (courseDeg + 360 + 10 * normal()) % 360,
+      }),
     });
     if (t.state.status === 'arrived') return { worstM, leftM: t.trip.route.distanceM - alongM };
     worstM = Math.max(worstM, Math.abs(t.state.progress.alongM - alongM));
@@ -54,12 +63,16 @@ describe.each(Object.entries(SHAPES))('%s', (_, path) => {
     },
   );
 
-  test.each(Object.keys(SPEEDS_MPS))('is followed without speed or course: %s', (mode) => {
-    const t = traveller(path, { mode, positionsOnly: true }).go(path);
-    expect(t.statuses()).toEqual(['following', 'arrived']);
-    expect(
-      t.history.findLast(({ status }) => status === 'following').progress.remainingM,
-    ).toBeLessThan(50);
+  test.each(['a browser', "Android's network"])('is followed on positions from %s', (receiver) => {
+    for (const mode of Object.keys(SPEEDS_MPS)) {
+      for (const sky of Object.values(SKIES)) {
+        const t = traveller(path, { mode });
+        const { worstM, leftM } = travel(t, path, sky, 1, receiver);
+        expect(t.statuses()).toEqual(['following', 'arrived']);
+        expect(worstM).toBeLessThan(2 * sky.withinM);
+        expect(leftM).toBeLessThan(60);
+      }
+    }
   });
 });
 
