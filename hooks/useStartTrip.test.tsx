@@ -27,13 +27,13 @@ test('one tap starts the trip, although the user moved while it waited for a pos
 });
 
 test.each([
-  ['another mode', () => tap('Walk', 'radio')],
+  ['another mode', ({ planner }) => act(() => planner.setMode('walk'))],
   ['another route', () => tap(/via Mill Street/, 'radio')],
   ['the way back', () => tap('Swap origin and destination')],
 ])('choosing %s while it waits calls the start off', async (_, changeMind) => {
-  const { guidance } = await tapStartWithoutPosition();
-  await changeMind();
+  const services = await tapStartWithoutPosition();
+  await changeMind(services);
   act(() => deviceLocation.emitFix(HOME));
   await settle();
-  expect(guidance.status.getState().state).toBe('idle');
+  expect(services.guidance.status.getState().state).toBe('idle');
 });
