@@ -52,12 +52,8 @@ async function run({ job, folder }: Order): Promise<void> {
         database,
         onProgress,
       );
-    case 'routes': {
-      // This job runs a program of its own, which must not outlive it.
-      const stop = new AbortController();
-      process.once('SIGTERM', () => stop.abort());
-      return buildGraph(job.extract, readSurvey(job.surveyFolder).drivingSide, folder, stop.signal);
-    }
+    case 'routes':
+      return buildGraph(job.extract, readSurvey(job.surveyFolder).drivingSide, folder);
   }
 }
 

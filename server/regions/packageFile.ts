@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
@@ -11,3 +11,6 @@ export function packageFile(name: string, file: string): string {
   if (!folder) throw new Error(`The package ${name} is not installed. Run npm install.`);
   return path.join(folder, file);
 }
+
+export const readPackageJson = <Data>(name: string, file: string): Data =>
+  JSON.parse(readFileSync(packageFile(name, file), 'utf8')) as Data;

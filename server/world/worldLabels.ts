@@ -1,6 +1,4 @@
 /** The world map's names, and the tile zoom from which each has room. */
-import { readFileSync } from 'node:fs';
-
 import clamp from 'lodash/clamp';
 import sortBy from 'lodash/sortBy';
 import type { Countries } from 'world-countries';
@@ -9,7 +7,7 @@ import { mercatorX, mercatorY } from '@/core/map/mercator';
 import type { WorldLabel } from '@/core/map/worldTiles';
 import { LANDMARKS, type Landmark } from '@/server/places/world/landmarks';
 import { readTowns, type Town } from '@/server/places/world/towns';
-import { packageFile } from '@/server/regions/packageFile';
+import { readPackageJson } from '@/server/regions/packageFile';
 
 type Unranked = Omit<WorldLabel, 'rank'>;
 
@@ -43,8 +41,7 @@ const ROLE_WEIGHTS = { capital: 5, stateCapital: 1.5, town: 1, district: 0 };
 const zoomToName = (widthKm: number) => Math.round(Math.log2(5000 / widthKm));
 
 function countryLabels(): Unranked[] {
-  const file = packageFile('world-countries', 'countries.json');
-  const countries = JSON.parse(readFileSync(file, 'utf8')) as Countries;
+  const countries = readPackageJson<Countries>('world-countries', 'countries.json');
   return sortBy(countries, ({ area }) => -area)
     .filter(({ cca2 }) => cca2 !== 'AQ')
     .map(({ name, latlng: [lat, lon], area, independent }) => ({

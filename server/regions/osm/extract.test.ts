@@ -19,11 +19,7 @@ function saved(content) {
   return file;
 }
 
-function objectsOf(file) {
-  const objects = [];
-  readObjects(file, (object) => objects.push(object));
-  return objects;
-}
+const objectsOf = (file) => [...readObjects(file)];
 
 test('what is written is read back the same', () => {
   const id = fc.integer({ min: 1, max: 2 ** 40 });

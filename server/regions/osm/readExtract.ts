@@ -112,12 +112,11 @@ export function readHeader(file: string): { box?: Bounds } {
   return header;
 }
 
-/** Visits every object, in the sorted order that the importer and the routing engine rely on. */
-export function readObjects(
+/** Every object, in the sorted order that the importer and the routing engine rely on. */
+export function* readObjects(
   file: string,
-  visit: (object: OsmObject) => void,
   onProgress?: (share: number) => void,
-): void {
+): Generator<OsmObject> {
   let lastType = 0;
   let lastId = 0;
   for (const block of blocksOf(file)) {
@@ -132,7 +131,7 @@ export function readObjects(
       }
       lastType = type;
       lastId = object.id;
-      visit(object);
+      yield object;
     }
     onProgress?.(block.endShare);
   }

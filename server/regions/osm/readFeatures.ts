@@ -77,20 +77,15 @@ export function readFeatures(
   onProgress?: (share: number) => void,
 ): void {
   const shapes = new ShapeTable();
-  readObjects(
-    file,
-    (object) => {
-      if (object.type === 'node') shapes.addNode(object);
-      if (object.type === 'way') shapes.addWay(object);
-      const { type, id, tags } = object;
-      if (!tags) return;
-      let geometry: Geometry | undefined;
-      if (object.type === 'node')
-        geometry = { type: 'Point', coordinates: [object.lon, object.lat] };
-      else if (object.type === 'way') geometry = wayGeometry(object, tags, shapes);
-      else geometry = relationGeometry(object, tags, shapes);
-      if (geometry) visit({ type, id, tags, geometry });
-    },
-    onProgress,
-  );
+  for (const object of readObjects(file, onProgress)) {
+    if (object.type === 'node') shapes.addNode(object);
+    if (object.type === 'way') shapes.addWay(object);
+    const { type, id, tags } = object;
+    if (!tags) continue;
+    let geometry: Geometry | undefined;
+    if (object.type === 'node') geometry = { type: 'Point', coordinates: [object.lon, object.lat] };
+    else if (object.type === 'way') geometry = wayGeometry(object, tags, shapes);
+    else geometry = relationGeometry(object, tags, shapes);
+    if (geometry) visit({ type, id, tags, geometry });
+  }
 }

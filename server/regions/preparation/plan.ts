@@ -1,13 +1,12 @@
 /** Lists the results that the data folder must hold. A result's name changes with its inputs. */
 import { createHash } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import kebabCase from 'lodash/kebabCase';
 
 import { PLACE_INDEX_VERSION } from '@/server/places/version';
 import { checkExtract } from '@/server/regions/osm/checkExtract';
-import { packageFile } from '@/server/regions/packageFile';
+import { readPackageJson } from '@/server/regions/packageFile';
 import { ENGINE_PACKAGE } from '@/server/regions/routing/engine';
 import { SAMPLE_CITIES, SAMPLE_PACKAGE, type SampleCity } from '@/server/regions/samples/cities';
 import { WORLD_TILES_VERSION } from '@/server/world/worldTiles';
@@ -19,7 +18,7 @@ const VERSIONS: Record<Job['kind'], string | number> = {
   'world-places': PLACE_INDEX_VERSION,
   'world-tiles': WORLD_TILES_VERSION,
   sample: 1,
-  survey: 1,
+  survey: 2,
   places: PLACE_INDEX_VERSION,
   streets: 2,
   routes: 1,
@@ -54,8 +53,7 @@ export interface Plan {
 }
 
 const versionOf = (name: string) =>
-  (JSON.parse(readFileSync(packageFile(name, 'package.json'), 'utf8')) as { version: string })
-    .version;
+  readPackageJson<{ version: string }>(name, 'package.json').version;
 
 /** Each distinct extract, with an id made from its file's name. */
 async function extractsOf(files: readonly string[]) {

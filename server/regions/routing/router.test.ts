@@ -1,6 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
+import { surveyExtract } from '@/server/regions/survey/surveyExtract';
 import { scratchFolder } from '@/server/regions/testing/scratch';
 import { tinyTown } from '@/server/regions/testing/tinyTown';
 
@@ -9,44 +10,25 @@ import { loadEngine } from './engine';
 import { openRouter } from './router';
 
 const scratch = scratchFolder();
+const ENGLAND = { lat: 50.8, lon: -0.3 };
 const hasEngine = /^(linux (x64|arm64)|darwin arm64)$/.test(`${process.platform} ${process.arch}`);
 
 /** The tiny town with a roundabout north of it, as a function from positions to routes. */
-async function routerOf(drivingSide, origin?) {
+async function routerOf(roundaboutSide, origin?) {
   const town = tinyTown({ origin });
-  const circle = [
-    [400, 980],
-    [420, 1000],
-    [400, 1020],
-    [380, 1000],
-    [400, 980],
-  ];
+  const onRing = (direction, reachM) => {
+    const angle = (direction * Math.PI) / 4;
+    return [400 + reachM * Math.sin(angle), 1000 + reachM * Math.cos(angle)].map(Math.round);
+  };
+  const clockwise = [0, 1, 2, 3, 4, 5, 6, 7, 0].map((direction) => onRing(direction, 20));
   const road = { highway: 'tertiary' };
-  town.way(drivingSide === 'left' ? circle.reverse() : circle, { ...road, junction: 'roundabout' });
-  town.way(
-    [
-      [400, 800],
-      [400, 980],
-    ],
-    road,
-  );
-  town.way(
-    [
-      [400, 1020],
-      [400, 1200],
-    ],
-    road,
-  );
-  town.way(
-    [
-      [420, 1000],
-      [600, 1000],
-    ],
-    road,
-  );
+  const circle = roundaboutSide === 'left' ? clockwise : clockwise.reverse();
+  town.way(circle, { ...road, junction: 'roundabout' });
+  for (const arm of [0, 2, 4, 6]) town.way([onRing(arm, 20), onRing(arm, 200)], road);
   const folder = scratch();
   mkdirSync(folder);
-  await buildGraph(town.write(scratch()), drivingSide, folder);
+  const extract = town.write(scratch());
+  await buildGraph(extract, surveyExtract(extract).drivingSide, folder);
   const route = openRouter(await loadEngine(), folder);
   return (from, to, mode = 'drive', headingDeg?) =>
     route({ from: town.at(...from), to: town.at(...to), mode, headingDeg });
@@ -79,7 +61,7 @@ test('a route whose client has gone is dropped from the queue, and frees no busy
   let routeOnLeft;
   beforeAll(async () => {
     route = await routerOf('right');
-    routeOnLeft = await routerOf('left', { lat: 50.8, lon: -0.3 });
+    routeOnLeft = await routerOf('left', ENGLAND);
   });
   const lengthM = async (...trip) => (await route(...trip))[0].distanceM;
 
@@ -126,6 +108,22 @@ test('a route whose client has gone is dropped from the queue, and frees no busy
   test('a point at sea, or far away, has no route', async () => {
     expect(await route([0, 0], [-900, -900])).toEqual([]);
     expect(await route([0, 0], [0, 900_000], 'walk')).toEqual([]);
+  });
+
+  test.each([
+    ['left', 'France', undefined, 3],
+    ['right', 'England', ENGLAND, 1],
+  ])(
+    'a roundabout that keeps %s in %s has its exits counted its own way',
+    async (side, _, origin, exit) => {
+      const [{ steps }] = await (await routerOf(side, origin))([400, 850], [550, 1000]);
+      expect(steps[1]).toMatchObject({ maneuver: `roundabout-${side}`, exit });
+    },
+  );
+
+  test('a region that keeps left keeps its one-way streets and turn restrictions', async () => {
+    expect((await routeOnLeft([550, 200], [250, 200]))[0].distanceM).toBeGreaterThan(600);
+    expect((await routeOnLeft([150, 600], [200, 650]))[0].distanceM).toBeGreaterThan(300);
   });
 
   test('two regions, asked at once, each keep their own graph and driving side', async () => {

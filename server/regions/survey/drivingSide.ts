@@ -1,18 +1,18 @@
 /** Which side of the road a region drives on. */
-import { readFileSync } from 'node:fs';
-
 import min from 'lodash/min';
 import minBy from 'lodash/minBy';
 import once from 'lodash/once';
+import partition from 'lodash/partition';
 import pointInPolygon from 'point-in-polygon-hao';
 import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 
 import { wrap180 } from '@/core/geo/angles';
 import { distanceM, type LatLon } from '@/core/geo/point';
-import { packageFile } from '@/server/regions/packageFile';
+import { readPackageJson } from '@/server/regions/packageFile';
 import {
   endsOf,
+  isRing,
   latLonOf,
   pairOf,
   polygonsOf,
@@ -21,8 +21,21 @@ import {
   type Pair,
   type Rings,
 } from '@/server/regions/shapes/geometry';
+import { joinLines } from '@/server/regions/shapes/rings';
 
-export type DrivingSide = 'left' | 'right';
+type Side = 'left' | 'right';
+
+export interface DrivingSide {
+  side: Side;
+  /** The ids of the ways of roundabouts that turn the other way, as they do across some borders. */
+  contraryWays: number[];
+}
+
+/** A roundabout, or one arc of it, in the direction of travel. */
+export interface RoundaboutWay {
+  id: number;
+  line: Pair[];
+}
 
 /** ISO 3166 numbers of the countries and territories that drive on the left (model-labelled). */
 const LEFT_IDS = new Set(
@@ -38,8 +51,8 @@ const LEFT_NAMES = /Cyprus|Indian Ocean Ter/;
 const CLEAR_LEAD = 5;
 
 const readCountries = once(() => {
-  const text = readFileSync(packageFile('world-atlas', 'countries-50m.json'), 'utf8');
-  const world = JSON.parse(text) as Topology<{ countries: GeometryCollection<{ name: string }> }>;
+  type World = Topology<{ countries: GeometryCollection<{ name: string }> }>;
+  const world = readPackageJson<World>('world-atlas', 'countries-50m.json');
   return feature(world, world.objects.countries).features;
 });
 
@@ -55,7 +68,7 @@ function distanceToM(rings: Rings, point: LatLon): number {
 }
 
 /** The coarse borders leave many a seaside town offshore; it then takes the nearest country. */
-function sideOfCountry(point: LatLon): DrivingSide {
+function sideOfCountry(point: LatLon): Side {
   const country = minBy(readCountries(), ({ geometry }) =>
     min(polygonsOf(geometry as Geometry).map((rings) => distanceToM(rings, point))),
   );
@@ -68,8 +81,12 @@ function sideOfCountry(point: LatLon): DrivingSide {
  * Roundabouts turn clockwise where traffic keeps left, and that holds right up to a border.
  * Where there are too few to tell, the country decides.
  */
-export function drivingSideOf(roundabouts: readonly Pair[][], center: LatLon): DrivingSide {
-  const lead = roundabouts.reduce((sum, line) => sum + Math.sign(signedAreaM2(line)), 0);
-  if (Math.abs(lead) < CLEAR_LEAD) return sideOfCountry(center);
-  return lead > 0 ? 'right' : 'left';
+export function drivingSideOf(ways: readonly RoundaboutWay[], center: LatLon): DrivingSide {
+  const circles = joinLines(ways.map(({ line }) => line)).filter(isRing);
+  const [left, right] = partition(circles, (circle) => signedAreaM2(circle) < 0);
+  const usual = left.length > right.length ? 'left' : 'right';
+  const side = Math.abs(left.length - right.length) < CLEAR_LEAD ? sideOfCountry(center) : usual;
+  const contrary = new Set((side === 'left' ? right : left).flat().map(String));
+  const contraryWays = ways.filter(({ line }) => contrary.has(String(line[0]))).map(({ id }) => id);
+  return { side, contraryWays };
 }

@@ -83,12 +83,26 @@ test.each([
   ['Montevideo', -34.9065, -56.1998, 'right'],
   ['Maseru, inside another country', -29.36, 27.6, 'left'],
 ])('with no roundabouts, the country tells the driving side: %s', (_, lat, lon, side) => {
-  expect(drivingSideOf([], { lat, lon })).toBe(side);
+  expect(drivingSideOf([], { lat, lon }).side).toBe(side);
 });
 
-test('roundabouts tell the driving side where there are enough', () => {
-  const clockwise = ringOf({ west: 0, south: 0, east: 0.001, north: 0.001 });
+describe('roundabouts', () => {
   const calais = { lat: 50.96, lon: 1.85 };
-  expect(drivingSideOf(Array(6).fill(clockwise), calais)).toBe('left');
-  expect(drivingSideOf([clockwise], calais)).toBe('right');
+  const clockwise = (id) => ({
+    id,
+    line: ringOf({ west: id, south: 0, east: id + 0.001, north: 0.001 }),
+  });
+
+  test('tell the driving side where there are enough', () => {
+    const six = [1, 2, 3, 4, 5, 6].map(clockwise);
+    expect(drivingSideOf(six, calais)).toEqual({ side: 'left', contraryWays: [] });
+    expect(drivingSideOf([clockwise(1)], calais)).toEqual({ side: 'right', contraryWays: [1] });
+  });
+
+  test('that are mapped in pieces count once, and only when whole', () => {
+    const { line } = clockwise(1);
+    const arcs = [0, 1, 2, 3].map((id) => ({ id, line: line.slice(id, id + 2) }));
+    expect(drivingSideOf(arcs, calais)).toEqual({ side: 'right', contraryWays: [0, 1, 2, 3] });
+    expect(drivingSideOf(arcs.slice(1), calais).contraryWays).toEqual([]);
+  });
 });

@@ -22,7 +22,7 @@ import {
   type Rings,
 } from '@/server/regions/shapes/geometry';
 
-import { drivingSideOf, type DrivingSide } from './drivingSide';
+import { drivingSideOf, type DrivingSide, type RoundaboutWay } from './drivingSide';
 import { createExtent } from './extent';
 
 export interface Survey {
@@ -63,19 +63,19 @@ export function surveyExtract(file: string, onProgress?: (share: number) => void
   const extent = createExtent(readHeader(file).box);
   const streets: Pair[] = [];
   const livelySpots: Pair[] = [];
-  const roundabouts: Pair[][] = [];
+  const roundabouts: RoundaboutWay[] = [];
   const areas: { name: string; polygons: Rings[] }[] = [];
   const towns: { name: string; at: Pair; weight: number }[] = [];
 
   readFeatures(
     file,
-    ({ type, tags, geometry }) => {
+    ({ type, id, tags, geometry }) => {
       const [line] = endsOf(linesOf(geometry));
       const [at] = endsOf(line);
       if (type === 'way' && tags.highway) {
         streets.push(at);
         extent.addStreet(line);
-        if (tags.junction === 'roundabout') roundabouts.push(line);
+        if (tags.junction === 'roundabout' && tags.oneway !== '-1') roundabouts.push({ id, line });
       }
       if (isLively(tags)) livelySpots.push(at);
       const name = tags['name:en'] ?? tags.name;
