@@ -1,5 +1,5 @@
 /** The folders of prepared results, which several processes may share. */
-import { existsSync, readdirSync, rmSync, statSync, utimesSync } from 'node:fs';
+import { readdirSync, readFileSync, rmSync, statSync, utimesSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { tryLock, type Release } from './fileLock';
@@ -10,9 +10,28 @@ export const PARTIAL = '.partial-';
 const KEEP_UNUSED_MS = 30 * 24 * 3600 * 1000;
 const RESULT_NAME = /^(.+\.[a-z-]+)\.[0-9a-f]{12}$/;
 
-export const readersLockIn = (folder: string): string => path.join(folder, 'readers.lock');
+const readersLockIn = (folder: string) => path.join(folder, 'readers.lock');
+const contentsIn = (folder: string) => path.join(folder, 'contents.json');
 
-export const isWhole = (folder: string): boolean => existsSync(readersLockIn(folder));
+/** Lists a finished folder's files with their sizes. */
+export function seal(folder: string): void {
+  writeFileSync(readersLockIn(folder), '');
+  const sizes = readdirSync(folder, { recursive: true, encoding: 'utf8' }).flatMap((name) => {
+    const stats = statSync(path.join(folder, name));
+    return stats.isFile() ? [[name, stats.size]] : [];
+  });
+  writeFileSync(contentsIn(folder), JSON.stringify(sizes));
+}
+
+/** Not so after a power cut or an unfinished copy, which leave files missing or short. */
+export function isWhole(folder: string): boolean {
+  try {
+    const sizes = JSON.parse(readFileSync(contentsIn(folder), 'utf8')) as [string, number][];
+    return sizes.every(([name, size]) => statSync(path.join(folder, name)).size === size);
+  } catch {
+    return false;
+  }
+}
 
 /** Keeps all the folders from being removed; nothing if any of them is missing. */
 export function holdAll(folders: readonly string[]): Release | undefined {

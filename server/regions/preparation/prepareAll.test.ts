@@ -1,4 +1,12 @@
-import { existsSync, mkdirSync, readdirSync, utimesSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  rmSync,
+  truncateSync,
+  utimesSync,
+  writeFileSync,
+} from 'node:fs';
 import path from 'node:path';
 
 import { scratchFolder } from '@/server/regions/testing/scratch';
@@ -59,6 +67,17 @@ test('what an interrupted start left is removed, never used', async () => {
   await prepareAndClose(alpha);
   expect(kept()).toEqual([path.basename(alpha.folder)]);
   expect(readdirSync(alpha.folder)).not.toContain('half');
+});
+
+test.each([
+  ['missing', rmSync],
+  ['cut short', truncateSync],
+])('a result with a file %s is made again', async (_, damage) => {
+  const alpha = step('alpha');
+  await prepareAndClose(alpha);
+  damage(path.join(alpha.folder, 'pid'));
+  await prepareAndClose(alpha);
+  expect(started()).toHaveLength(2);
 });
 
 test('an outdated result is removed, but not while a backend is serving from it', async () => {

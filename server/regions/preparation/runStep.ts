@@ -1,9 +1,9 @@
 import { fork } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, rename, rm } from 'node:fs/promises';
 
-import { PARTIAL, readersLockIn } from './folders';
+import { PARTIAL, seal } from './folders';
 import type { Job, Order, Report } from './jobs';
 import type { Step } from './plan';
 
@@ -70,7 +70,7 @@ export async function runStep(step: Step, { script, signal, onProgress }: Worksh
       const cause = killer ? `It was stopped by ${killer}; is memory short?` : `Exit code ${code}.`;
       throw new Error(`${title} failed. ${error ?? cause}`);
     }
-    await writeFile(readersLockIn(folder), '');
+    seal(folder);
     await rename(folder, step.folder);
   } finally {
     clearInterval(ticker);
