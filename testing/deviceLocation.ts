@@ -18,7 +18,7 @@ const initialState = () => ({
   servicesEnabled: true,
   hasMagnetometer: true,
   promptCount: 0,
-  /** Without a signal, a request for the position gets the last fix as it was. */
+  /** Without a signal, a request for the position, or a new watch, gets the last fix as it was. */
   hasSignal: true,
   position: null,
   positionWatches: new Set(),
@@ -92,8 +92,10 @@ const permissionReply = () => ({
   granted: deviceLocation.permission === 'granted',
 });
 
-const positionNow = () =>
-  deviceLocation.position && { ...deviceLocation.position, timestamp: Date.now() };
+function positionNow() {
+  const { position, hasSignal } = deviceLocation;
+  return position && hasSignal ? { ...position, timestamp: Date.now() } : position;
+}
 
 function subscribe(watches, watch) {
   watches.add(watch);
@@ -119,7 +121,6 @@ export const expoLocation = {
   },
   async getCurrentPositionAsync() {
     requireAccess();
-    if (!deviceLocation.hasSignal) return deviceLocation.position;
     return positionNow() ?? new Promise(() => {});
   },
   async watchPositionAsync(options, onFix, onError) {

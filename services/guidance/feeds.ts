@@ -1,4 +1,6 @@
 /** Where follow mode's fixes and ticks come from: the device, or Preview's simulation. */
+import isEqual from 'lodash/isEqual';
+
 import { previewFix } from '@/core/guidance/previewFix';
 import { RULES } from '@/core/guidance/thresholds';
 import type { GuidanceEvent } from '@/core/guidance/state';
@@ -17,9 +19,22 @@ export interface Feed {
   askForFix(): void;
 }
 
-/** An old position is still the best one to start from, but its speed would set an estimate going. */
-const withoutOldMotion = (fix: Fix): Fix =>
-  Date.now() - fix.timeMs > RULES.silenceMs ? { ...fix, speedMps: 0 } : fix;
+/**
+ * Returns a function that lets through only what is news. A watch that starts again opens with the
+ * last fix that the system has, however old. A fix's time is the satellites', and may be minutes
+ * from the phone's, so its age is judged against that of the fix before it.
+ */
+function createNewsFilter(): (fix: Fix) => Fix | undefined {
+  let last: { fix: Fix; ageMs: number } | undefined;
+  return (fix) => {
+    const before = last;
+    const ageMs = Date.now() - fix.timeMs;
+    last = { fix, ageMs };
+    // An old position is still the best one to start from, but its speed would set an estimate going.
+    if (!before) return ageMs > RULES.silenceMs ? { ...fix, speedMps: 0 } : fix;
+    return isEqual(fix, before.fix) || ageMs - before.ageMs > RULES.silenceMs ? undefined : fix;
+  };
+}
 
 export function deviceFeed(location: LocationSource): Feed {
   let clockMs = Date.now();
@@ -34,13 +49,11 @@ export function deviceFeed(location: LocationSource): Feed {
     nowMs,
     askForFix: () => location.refresh(),
     open(send) {
-      let lastFix: Fix | null = null;
+      const newsOf = createNewsFilter();
       let quietUntilMs = 0;
-      // A fix's own time is the satellites', and may be minutes from the phone's.
       function take(fix: Fix | null) {
-        if (!fix || fix === lastFix) return;
-        lastFix = fix;
-        send({ type: 'fix', fix: { ...fix, timeMs: nowMs() } });
+        const news = fix && newsOf(fix);
+        if (news) send({ type: 'fix', fix: { ...news, timeMs: nowMs() } });
       }
 
       const timer = setInterval(() => {
@@ -56,7 +69,7 @@ export function deviceFeed(location: LocationSource): Feed {
           if (returned) location.refresh();
         }),
       ];
-      void location.locate().then((fix) => lastFix ?? take(fix && withoutOldMotion(fix)));
+      void location.locate().then(take);
       return () => releases.forEach((release) => release());
     },
   };
