@@ -6,12 +6,12 @@ import { HOME } from '@/services/api/testing/fakePlacesApi';
 import { deviceLocation } from '@/testing/deviceLocation';
 import { openTab, renderApp, wait } from '@/testing/renderApp';
 
-async function tapStartWithoutPosition() {
+async function tapStartWithoutPosition(silentMs = 60_000) {
   const { services } = await renderApp();
   await routeToMuseum();
   await openTab('Saved');
   deviceLocation.position = null;
-  await wait(60_000);
+  await wait(silentMs);
   await openTab('Route');
   await tap('Start');
   return services;
@@ -36,4 +36,11 @@ test.each([
   act(() => deviceLocation.emitFix(HOME));
   await settle();
   expect(services.guidance.status.getState().state).toBe('idle');
+});
+
+test('with no signal, as in a garage, a trip from My location waits for one', async () => {
+  const { guidance } = await tapStartWithoutPosition(600_000);
+  await wait(10_000);
+  expect(guidance.status.getState()).toMatchObject({ state: 'following', preview: null });
+  expect(guidance.live.getState().signal).toBe('searching');
 });

@@ -32,9 +32,10 @@ export function useStartTrip(): (trip: Trip) => Promise<void> {
     const stillWanted = isSameTrip(plan, planner.store.getState());
     if (!stillWanted || guidance.status.getState().state !== 'idle') return;
     const awayM = user ? gapM(user, trip) : Infinity;
-    if (awayM <= WITHIN_REACH_M || (user && plan.origin?.source === 'device')) {
-      return guidance.start(trip);
-    }
+    // With no position yet, as in a garage, follow mode waits for one.
+    const fromHere =
+      plan.origin?.source === 'device' && location.store.getState().access === 'granted';
+    if (fromHere || awayM <= WITHIN_REACH_M) return guidance.start(trip);
 
     guidance.preview(trip);
     const why = user
