@@ -1,3 +1,6 @@
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+
 import { PANO_FACES } from '@/core/api/replies';
 import { bearingDeg, distanceM, movePoint } from '@/core/geo/point';
 import { MID_OCEAN } from '@/server/testing/memoryData';
@@ -170,6 +173,28 @@ describe('the daily cap', () => {
     expect((await restarted.get(PANO)).body.error.code).toBe('daily_cap');
     jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 86_400_000);
     expect((await restarted.get(face())).status).toBe(200);
+  });
+
+  it('is one cap for the backends that share a data folder', async () => {
+    const env = { STREET_VIEW_DAILY_IMAGES: '3', DATA_DIR: scratchFolder() };
+    const [one, other] = [await start(env), await start(env)];
+    const statuses = [];
+    for (const { get } of [one, other, one, other, one]) statuses.push((await get(face())).status);
+    expect(statuses).toEqual([200, 200, 200, 429, 429]);
+  });
+
+  it('buys nothing at 0', async () => {
+    const { get, google } = await start({ STREET_VIEW_DAILY_IMAGES: '0' });
+    expect([(await get(PANO)).status, (await get(face())).status]).toEqual([429, 429]);
+    expect(google.requests).toEqual([]);
+  });
+
+  it('stops the start where it cannot be kept, unless it is off', async () => {
+    const DATA_DIR = path.join(scratchFolder(), 'a file');
+    writeFileSync(DATA_DIR, '');
+    await expect(start({ DATA_DIR })).rejects.toThrow(/street-view-usage.*DATA_DIR/);
+    const { get } = await start({ DATA_DIR, STREET_VIEW_DAILY_IMAGES: 'off' });
+    expect((await get(face())).status).toBe(200);
   });
 
   it('does not count images that Google did not send', async () => {

@@ -15,7 +15,7 @@ import { Upstream, type UpstreamReply } from '@/server/providers/upstream';
 import type { StreetViewSettings } from '@/server/settings/settings';
 import type { StreetView } from '@/server/sources';
 
-import { DailyCap } from './dailyCap';
+import { openDailyCap } from './dailyCap';
 import { findLinks, type FindShot, headingTo, type Shot } from './links';
 import { signatureOf } from './signature';
 
@@ -52,7 +52,7 @@ export function createStreetView(
   const upstream = new Upstream('Street View', {});
   const panos = new Lookups<PanoReply>(upstream.name, { deadlineMs });
   const images = new Lookups<UpstreamReply>(upstream.name, { deadlineMs });
-  const cap = new DailyCap(dataDir, dailyImages);
+  const cap = openDailyCap(dataDir, dailyImages);
 
   function ask(api: '' | '/metadata', params: Record<string, string>, signal: AbortSignal) {
     const path = `/maps/api/streetview${api}?${new URLSearchParams({ ...params, key })}`;
@@ -100,7 +100,7 @@ export function createStreetView(
     face: PanoFace,
     signal: AbortSignal,
   ): Promise<UpstreamReply> {
-    cap.spend();
+    const refund = cap.spend();
     // Without return_error_code, a missing panorama is a grey picture with HTTP 200.
     const params = {
       pano,
@@ -110,14 +110,14 @@ export function createStreetView(
       return_error_code: 'true',
     };
     const reply = await ask('', params, signal).catch((error: unknown) => {
-      if (error instanceof Failure && error.code === 'provider_busy') cap.refund();
+      if (error instanceof Failure && error.code === 'provider_busy') refund();
       throw error;
     });
     if (reply.status === 200) {
       if (/^image\/(jpeg|png)\b/.test(reply.contentType)) return reply;
       throw upstream.failure('sent something that is not a picture');
     }
-    cap.refund();
+    refund();
     throw reply.status === 404
       ? new Failure('not_found', 'There is no panorama with this id.')
       : upstream.failure(`answered HTTP ${reply.status}`);
