@@ -30,7 +30,8 @@ async function findText(
 export const textSearchQuery = (api: PlacesApi, search: TextSearch | null) =>
   queryOptions({
     queryKey: ['search', search],
-    queryFn: search ? ({ signal }) => findText(api, search, signal) : skipToken,
+    // No search has an answer too, or the one before it would stay on show for the next.
+    queryFn: ({ signal }) => search && findText(api, search, signal),
   });
 
 async function findNearby(api: PlacesApi, search: NearbySearch, signal: AbortSignal) {
