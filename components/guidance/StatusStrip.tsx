@@ -6,6 +6,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/contexts/ServicesContext';
 import { isUsable } from '@/core/guidance/fixFilter';
+import { useLiveRegion } from '@/hooks/useLiveRegion';
 import { useTrip } from '@/hooks/useTrip';
 import { layout } from '@/style/theme';
 import { colors, size, space } from '@/style/tokens';
@@ -44,16 +45,19 @@ export function StatusStrip() {
     cause: state.status === 'rerouting' ? (state.failure ?? state.status) : state.signal,
     hasSetOff: state.earlierM > 0 || state.progress.alongM > 0,
   }));
-  if (!current || current.cause === 'good') return null;
+  const cause = current?.cause ?? 'good';
+  const waiting = cause === 'searching' || cause === 'lost';
+  const message: Message | undefined =
+    cause === 'good' ? undefined : MESSAGES[waiting && coarse ? 'coarse' : cause];
+  const live = useLiveRegion(message?.text);
+  if (!current || !message) return null;
 
-  const waiting = current.cause === 'searching' || current.cause === 'lost';
-  const { icon, text, offersPreview }: Message =
-    MESSAGES[waiting && coarse ? 'coarse' : current.cause];
+  const { icon, text, offersPreview } = message;
   return (
     <View style={styles.strip}>
       <Icon name={icon} size={size.rowIcon} color={colors.warningText} />
       <Text
-        aria-live="polite"
+        {...live}
         variant="smallMedium"
         color={colors.warningText}
         style={[layout.fill, styles.text]}

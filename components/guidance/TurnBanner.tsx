@@ -4,6 +4,7 @@ import { ManeuverIcon } from '@/components/route/ManeuverIcon';
 import { Text } from '@/components/ui/Text';
 import { countdown } from '@/core/guidance/wording';
 import { stepSentence, stepSoonAfter } from '@/core/route/steps';
+import { useLiveRegion } from '@/hooks/useLiveRegion';
 import { useTrip } from '@/hooks/useTrip';
 import { useUnits } from '@/hooks/useUnits';
 import { layout } from '@/style/theme';
@@ -33,6 +34,8 @@ export function TurnBanner() {
       then: onCourse ? stepSoonAfter(route, turnIndex, ground.limits.prepareM) : undefined,
     };
   });
+  const sentence = banner?.turn && stepSentence(banner.turn, banner.label);
+  const live = useLiveRegion(sentence);
   if (!banner?.turn) return null;
 
   const { turn, label, distance, estimated, stale, lanes, then } = banner;
@@ -48,8 +51,8 @@ export function TurnBanner() {
             <Text variant="display" color={ink} numberOfLines={1} adjustsFontSizeToFit>
               {estimated ? `About ${distance}` : distance}
             </Text>
-            <Text aria-live="polite" variant="heading" numberOfLines={3}>
-              {stepSentence(turn, label)}
+            <Text {...live} variant="heading" numberOfLines={3}>
+              {sentence}
             </Text>
           </View>
         </View>

@@ -1,9 +1,9 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import type { Deletion } from '@/hooks/useDeletions';
+import { useLiveRegion } from '@/hooks/useLiveRegion';
 import { layout } from '@/style/theme';
 import { colors, radius, space } from '@/style/tokens';
 
@@ -22,9 +22,9 @@ export function UndoBars({ deletions, onUndo }: Props) {
 function UndoBar({ deletion, onUndo }: { deletion: Deletion; onUndo: () => void }) {
   const { name, undoFailed } = deletion;
   const text = undoFailed ? `Couldn't restore “${name}”` : `Deleted “${name}”`;
-  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+  const live = useLiveRegion(text);
   return (
-    <View role="alert" style={[layout.row, styles.bar]}>
+    <View {...live} role="alert" style={[layout.row, styles.bar]}>
       <Text variant="small" color={colors.onAccent} numberOfLines={1} style={layout.fill}>
         {text}
       </Text>

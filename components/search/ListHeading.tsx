@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
+import { useLiveRegion } from '@/hooks/useLiveRegion';
 import { colors, space } from '@/style/tokens';
 
 interface Props {
@@ -15,6 +16,7 @@ interface Props {
 }
 
 export function ListHeading({ title, detail, loading, action }: Props) {
+  const live = useLiveRegion(detail && title, detail);
   return (
     <View style={styles.heading}>
       <View style={[styles.words, !action && styles.oneLine]}>
@@ -25,7 +27,7 @@ export function ListHeading({ title, detail, loading, action }: Props) {
           {loading && <Spinner />}
         </View>
         {!!detail && (
-          <Text aria-live="polite" variant="small" color={colors.textSecondary}>
+          <Text {...live} variant="small" color={colors.textSecondary}>
             {detail}
           </Text>
         )}

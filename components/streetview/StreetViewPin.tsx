@@ -8,14 +8,18 @@ import { useServices } from '@/contexts/ServicesContext';
 import { pointOf, type LatLon } from '@/core/geo/point';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useBackButton } from '@/hooks/useBackButton';
+import { useLiveRegion } from '@/hooks/useLiveRegion';
 import { useMapTap } from '@/hooks/useMapScene';
 import { colors, radius, shadows, size, space } from '@/style/tokens';
+
+const HINT = 'Tap a street to look around.';
 
 /** The map's round button. Tap it, then tap a street or bring one under the centre mark. */
 export function StreetViewPin() {
   const { camera, scene } = useServices();
   const navigation = useAppNavigation();
   const [armed, setArmed] = useState(false);
+  const live = useLiveRegion(armed ? HINT : undefined);
 
   function drop(point: LatLon) {
     setArmed(false);
@@ -42,8 +46,8 @@ export function StreetViewPin() {
       />
       {armed && (
         <View style={styles.hint}>
-          <Text role="alert" variant="small">
-            Tap a street to look around.
+          <Text {...live} role="alert" variant="small">
+            {HINT}
           </Text>
           <Button
             tone="tinted"

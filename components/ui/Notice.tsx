@@ -1,5 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useLiveRegion } from '@/hooks/useLiveRegion';
 import { useScreenRoom } from '@/hooks/useScreenRoom';
 import { layout } from '@/style/theme';
 import { colors, radius, size, space } from '@/style/tokens';
@@ -42,7 +43,8 @@ interface Props {
 export function Notice({ text, kind = 'info', action, onDismiss, style }: Props) {
   const { icon, ink, ground, edge } = KINDS[kind];
   // The words need the room more than the icon does.
-  const crowded = useScreenRoom().narrow && action !== undefined;
+  const crowded = useScreenRoom().narrow && (action ?? onDismiss) !== undefined;
+  const live = useLiveRegion(text);
   return (
     <View style={[styles.notice, { backgroundColor: ground, borderColor: edge }, style]}>
       {!crowded && (
@@ -53,7 +55,7 @@ export function Notice({ text, kind = 'info', action, onDismiss, style }: Props)
           style={styles.icon}
         />
       )}
-      <Text aria-live="polite" variant="small" color={ink} style={[layout.fill, styles.text]}>
+      <Text {...live} variant="small" color={ink} style={[layout.fill, styles.text]}>
         {text}
       </Text>
       {action && (

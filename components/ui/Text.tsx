@@ -4,7 +4,9 @@ import { typography } from '@/style/theme';
 import { colors } from '@/style/tokens';
 
 // Past this, the map has no room left between its cards.
-const MAX_FONT_SCALE = 1.6;
+export const MAX_FONT_SCALE = 1.6;
+/** For words that share one row, as tabs do: up to this they fit across the smallest phone. */
+export const ROW_FONT_SCALE = 1.3;
 
 interface Props extends TextProps {
   variant?: keyof typeof typography;

@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
+import { useLiveRegion } from '@/hooks/useLiveRegion';
 import { typography } from '@/style/theme';
 import { colors, radius, space } from '@/style/tokens';
 
-import { Text } from './Text';
+import { MAX_FONT_SCALE, Text } from './Text';
 
 interface Props extends Omit<TextInputProps, 'label' | 'error'> {
   label: string;
@@ -12,6 +13,7 @@ interface Props extends Omit<TextInputProps, 'label' | 'error'> {
 }
 
 export function TextField({ label, error, ...props }: Props) {
+  const live = useLiveRegion(error);
   return (
     <View style={styles.field}>
       <Text aria-hidden variant="smallMedium" color={colors.textSecondary}>
@@ -21,6 +23,7 @@ export function TextField({ label, error, ...props }: Props) {
         mode="outlined"
         aria-label={label}
         error={!!error}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         outlineColor={colors.field}
         outlineStyle={styles.outline}
         placeholderTextColor={colors.textSecondary}
@@ -29,7 +32,7 @@ export function TextField({ label, error, ...props }: Props) {
         {...props}
       />
       {!!error && (
-        <Text role="alert" variant="small" color={colors.errorText}>
+        <Text {...live} role="alert" variant="small" color={colors.errorText}>
           {error}
         </Text>
       )}
