@@ -74,6 +74,14 @@ test.describe('with a key', () => {
     await expect(button(page, 'Street view pin')).toBeVisible();
   });
 
+  test('Escape leaves it, also after a click on the picture', async ({ page }) => {
+    await dropPin(page, SOUTH_OF_STREET);
+    await expect.poll(() => faceAhead(page)).toBe('south');
+    await page.mouse.click(60, 300);
+    await page.keyboard.press('Escape');
+    await expect(button(page, 'Street view pin')).toBeVisible();
+  });
+
   test('check 7: Street view unavailable: mid-ocean returns to the map', async ({ page }) => {
     await dropPin(page, { lat: -30, lon: -20 });
     await expect(page.getByText('No street imagery here')).toBeVisible();

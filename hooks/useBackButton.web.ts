@@ -16,18 +16,10 @@ export function useBackButton(onBack: (() => void) | undefined): void {
       event.stopImmediatePropagation();
       handle();
     }
-    // After a click on the map, the keys go to its frame.
-    const frames = Array.from(
-      document.querySelectorAll('iframe'),
-      (frame) => frame.contentDocument,
-    );
-    const listening = new AbortController();
-    for (const target of [document, ...frames]) {
-      target?.addEventListener('keyup', onKeyUp, { capture: true, signal: listening.signal });
-    }
+    document.addEventListener('keyup', onKeyUp, { capture: true });
     takers.push(taker);
     return () => {
-      listening.abort();
+      document.removeEventListener('keyup', onKeyUp, { capture: true });
       takers.splice(takers.indexOf(taker), 1);
     };
   }, [taken]);

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -10,12 +11,16 @@ import { Page } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useBackButton } from '@/hooks/useBackButton';
+import { useLiveRegion } from '@/hooks/useLiveRegion';
 import { colors, space } from '@/style/tokens';
 
 export function SettingsScreen() {
   const navigation = useAppNavigation();
+  const back = () => navigation.goBack();
+  useBackButton(useIsFocused() ? back : undefined);
   return (
-    <Page title="Settings" onBack={() => navigation.goBack()}>
+    <Page title="Settings" onBack={back}>
       <ScrollView contentContainerStyle={styles.content}>
         <Section title="Units">
           <UnitsSwitch />
@@ -48,16 +53,22 @@ function Section({ title, children }: { title: string; children: ReactNode }) {
 function ClearRecents() {
   const { recents } = useServices().storage;
   const count = useStore(recents.store, ({ items }) => items.length);
+  const [cleared, setCleared] = useState(false);
+  const text = count === 0 ? 'No recent searches' : `${count} kept on this device`;
+  const live = useLiveRegion(cleared && count === 0 ? text : undefined);
   return (
     <>
-      <Text aria-live="polite" variant="small" color={colors.textSecondary}>
-        {count === 0 ? 'No recent searches' : `${count} kept on this device`}
+      <Text {...live} variant="small" color={colors.textSecondary}>
+        {text}
       </Text>
       <Button
         tone="outlined"
         icon="delete-outline"
         label="Clear recent searches"
-        onPress={() => recents.clear()}
+        onPress={() => {
+          recents.clear();
+          setCleared(true);
+        }}
       />
     </>
   );

@@ -2,7 +2,7 @@ import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Panorama } from '@/components/streetview/Panorama';
@@ -15,26 +15,32 @@ import { useServices } from '@/contexts/ServicesContext';
 import { formatCoordinates } from '@/core/format/measures';
 import type { LatLon } from '@/core/geo/point';
 import { useAppNavigation, type ScreenParams } from '@/hooks/useAppNavigation';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useHealth } from '@/hooks/useHealth';
 import { useStreetWalk } from '@/hooks/useStreetWalk';
 import { addressQuery } from '@/services/selection/placeQueries';
 import { layout } from '@/style/theme';
 import { colors, radius, shadows, space } from '@/style/tokens';
 
+/** A refused key or a spent quota shows the same Retry as a lost connection. */
+const MAYBE_REFUSED = "If your connection is fine, Google isn't sending pictures just now.";
+
 export function StreetViewScreen() {
   const { params: start } = useRoute<RouteProp<ScreenParams, 'StreetView'>>();
   const needsKey = useHealth()?.streetView === false;
   if (!needsKey) return <Walk start={start} />;
   return (
-    <Frame at={start}>
-      <Card>
+    <Frame
+      at={start}
+      message={
         <EmptyState
           icon="streetview"
           text="Street view needs a Google key"
-          hint="Set STREET_VIEW_KEY on the backend to turn it on."
+          hint="This app's server has none, so there are no street photos."
+          footnote="Running this server? Set STREET_VIEW_KEY."
         />
-      </Card>
-    </Frame>
+      }
+    />
   );
 }
 
@@ -45,29 +51,34 @@ function Walk({ start }: { start: LatLon }) {
     notices.show({ text: 'No street imagery here' });
     if (atStart) navigation.goBack();
   });
+  const message =
+    (status === 'failed' && <Offline hint={MAYBE_REFUSED} onRetry={retry} />) ||
+    (status === 'unsupported' && (
+      <EmptyState icon="streetview" text="This device can't draw street view" />
+    ));
   return (
-    <Frame at={shown ?? start} credit={shown?.copyright}>
+    <Frame at={shown ?? start} credit={shown?.copyright} message={message}>
       {wanted && <Panorama pano={wanted} onEvent={onPageEvent} />}
       <View style={[layout.overlay, styles.middle]}>
         {status === 'loading' && <Spinner size="large" color={colors.onAccent} />}
       </View>
-      {status === 'failed' && (
-        <Card>
-          <Offline onRetry={retry} />
-        </Card>
-      )}
-      {status === 'unsupported' && (
-        <Card>
-          <EmptyState icon="streetview" text="This device can't draw street view" />
-        </Card>
-      )}
     </Frame>
   );
 }
 
+interface FrameProps {
+  at: LatLon;
+  credit?: string;
+  /** Shown on a card in the middle. */
+  message?: ReactNode;
+  children?: ReactNode;
+}
+
 /** The address, the credit and the close button, at the top: Google's own marks are at the foot. */
-function Frame({ at, credit, children }: { at: LatLon; credit?: string; children: ReactNode }) {
+function Frame({ at, credit, message, children }: FrameProps) {
   const navigation = useAppNavigation();
+  const close = () => navigation.goBack();
+  useBackButton(close);
   const { top } = useSafeAreaInsets();
   const { data: address } = useQuery({
     ...addressQuery(useServices().api, at),
@@ -88,17 +99,14 @@ function Frame({ at, credit, children }: { at: LatLon; credit?: string; children
               {credit ? `Google Street View · ${credit}` : 'Street view'}
             </Text>
           </View>
-          <IconButton tone="field" icon="close" label="Close" onPress={() => navigation.goBack()} />
+          <IconButton tone="field" icon="close" label="Close" onPress={close} />
         </View>
+        {message && (
+          <ScrollView contentContainerStyle={[styles.middle, styles.messageRoom]}>
+            <View style={styles.card}>{message}</View>
+          </ScrollView>
+        )}
       </View>
-    </View>
-  );
-}
-
-function Card({ children }: { children: ReactNode }) {
-  return (
-    <View style={[layout.overlay, styles.middle]}>
-      <View style={styles.card}>{children}</View>
     </View>
   );
 }
@@ -114,5 +122,6 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   middle: { alignItems: 'center', justifyContent: 'center', padding: space.xl },
-  card: { minWidth: 240, borderRadius: radius.dialog, backgroundColor: colors.card },
+  messageRoom: { flexGrow: 1 },
+  card: { minWidth: 240, maxWidth: 400, borderRadius: radius.dialog, backgroundColor: colors.card },
 });

@@ -6,6 +6,11 @@ import { usePageBridge, type EmbeddedPageProps } from './usePageBridge';
 
 const FILL = { position: 'absolute', width: '100%', height: '100%', border: 0 } as const;
 
+/** After a click on a page its frame gets the keys, but Escape is the app's back button. */
+function passOnEscape({ key }: KeyboardEvent) {
+  if (key === 'Escape') document.dispatchEvent(new KeyboardEvent('keyup', { key }));
+}
+
 /** Fills its parent with one of the pages under `pages/`, served beside the app's own files. */
 export function EmbeddedPage<Command, Event>(props: EmbeddedPageProps<Command, Event>) {
   const frame = useRef<HTMLIFrameElement>(null);
@@ -30,6 +35,7 @@ export function EmbeddedPage<Command, Event>(props: EmbeddedPageProps<Command, E
       title={props.title}
       src={`/${pagePath(props.page)}`}
       style={FILL}
+      onLoad={() => frame.current?.contentDocument?.addEventListener('keyup', passOnEscape)}
     />
   );
 }
