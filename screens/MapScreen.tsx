@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { CoordinatesField } from '@/components/coordinates/CoordinatesField';
 import { LocationBanner } from '@/components/location/LocationBanner';
@@ -16,14 +17,14 @@ import { SearchPill } from '@/components/map/SearchPill';
 import { ZoomButtons } from '@/components/map/ZoomButtons';
 import { PlaceOverlay } from '@/components/place/PlaceOverlay';
 import { StreetViewPin } from '@/components/streetview/StreetViewPin';
+import { useServices } from '@/contexts/ServicesContext';
+import { GLOBE_BELOW_ZOOM } from '@/core/camera/handover';
 import { useCoveredInsets } from '@/hooks/useCoveredInsets';
 import { useMapCover } from '@/hooks/useMapCover';
 import { useScreenRoom } from '@/hooks/useScreenRoom';
 import { layout } from '@/style/theme';
 import { size, space } from '@/style/tokens';
 
-/** Kept free along the bottom for Google's logo or the map's credits. */
-const CREDITS_PX = 32;
 const BOTTOM_ROW_PX = size.control + space.m;
 const APPEARANCE_PX = 3 * size.control + space.s;
 const ZOOM_PX = 2 * size.control;
@@ -31,6 +32,7 @@ const ZOOM_PX = 2 * size.control;
 export function MapScreen() {
   const safe = useSafeAreaInsets();
   const sheetPx = useCoveredInsets().bottom;
+  const onGlobe = useStore(useServices().camera.view, ({ zoom }) => zoom < GLOBE_BELOW_ZOOM);
   const { wide } = useScreenRoom();
   const [choosingLayer, setChoosingLayer] = useState(false);
   const [bannerDismissed, setBannerDismissed] = useState(false);
@@ -42,9 +44,10 @@ export function MapScreen() {
 
   // A sheet takes the bottom row's place, and the other controls stay while there is room.
   const hasSheet = sheetPx > 0;
-  const roomPx = belowBannerPx - (hasSheet ? sheetPx : BOTTOM_ROW_PX + CREDITS_PX);
-  const fitsZoom = roomPx >= APPEARANCE_PX + ZOOM_PX + (hasSheet ? CREDITS_PX : 0);
-  const zoomBesideSheet = wide && hasSheet && belowBannerPx >= APPEARANCE_PX + ZOOM_PX + CREDITS_PX;
+  const roomPx = belowBannerPx - (hasSheet ? sheetPx : BOTTOM_ROW_PX + size.credits);
+  const fitsZoom = roomPx >= APPEARANCE_PX + ZOOM_PX + (hasSheet ? size.credits : 0);
+  const zoomBesideSheet =
+    wide && hasSheet && belowBannerPx >= APPEARANCE_PX + ZOOM_PX + size.credits;
   const sides = { paddingLeft: safe.left + space.l, paddingRight: safe.right + space.l };
 
   return (
@@ -79,11 +82,11 @@ export function MapScreen() {
               <ZoomButtons />
             </View>
           )}
-          <View style={[styles.column, styles.bottom, { bottom: sheetPx + CREDITS_PX }]}>
+          <View style={[styles.column, styles.bottom, { bottom: sheetPx + size.credits }]}>
             <View style={styles.row}>
               <View style={styles.offers}>
-                {!hasSheet && <RegionOffer />}
-                {(!hasSheet || fitsZoom) && <CoverageNotice />}
+                {!hasSheet && onGlobe && <RegionOffer />}
+                {(!hasSheet || fitsZoom) && <CoverageNotice offersRegions={!hasSheet} />}
               </View>
               {fitsZoom && !zoomBesideSheet && <ZoomButtons />}
             </View>
@@ -114,8 +117,8 @@ const styles = StyleSheet.create({
   // The layer menu opens over the controls below it.
   top: { alignItems: 'flex-start', zIndex: 1 },
   menu: { flex: 1, alignItems: 'flex-end', pointerEvents: 'box-none' },
-  offers: { flexShrink: 1, maxWidth: size.panelWidth, pointerEvents: 'box-none' },
+  offers: { flexShrink: 1, gap: space.s, maxWidth: size.panelWidth, pointerEvents: 'box-none' },
   bottom: { position: 'absolute', left: 0, right: 0 },
-  corner: { position: 'absolute', right: 0, bottom: CREDITS_PX },
+  corner: { position: 'absolute', right: 0, bottom: size.credits },
   bottomRow: { alignItems: 'center' },
 });

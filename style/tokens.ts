@@ -53,6 +53,8 @@ export const size = {
   icon: 24,
   rowIcon: 20,
   turnIcon: 32,
+  /** Kept free along the bottom of the map, for Google's logo or the built-in map's credits. */
+  credits: 32,
   /** Cards and drawers stop growing here on tablets and desktops. */
   panelWidth: 520,
 } as const;

@@ -8,11 +8,10 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { useServices } from '@/contexts/ServicesContext';
 import { useMapCover } from '@/hooks/useMapCover';
-import { layout } from '@/style/theme';
 import { colors, size, space } from '@/style/tokens';
 
 /** Room for a column of five round buttons. With less, a pinch has to do for the zoom buttons. */
-const ROOM_FOR_ZOOM_PX = 5 * (size.control + space.s) + 3 * space.m;
+const ROOM_FOR_ZOOM_PX = 5 * (size.control + space.s) + space.m + size.credits;
 
 /** The buttons on the map between the banner and the trip bar. */
 export function FollowButtons() {
@@ -24,10 +23,12 @@ export function FollowButtons() {
   // The whole route is fitted clear of the buttons, but the traveller stays in the middle.
   const setCover = useMapCover('right');
   useEffect(() => setCover(overview ? size.control : 0), [setCover, overview]);
+  // A small screen needs that corner for the route, and the lit Overview switch leads back.
+  const offersRecentre = !following && (roomy || !overview);
 
   return (
     <View
-      style={[layout.panel, styles.room]}
+      style={styles.room}
       onLayout={(event) => setRoomy(event.nativeEvent.layout.height >= ROOM_FOR_ZOOM_PX)}
     >
       <View style={styles.switches}>
@@ -53,7 +54,7 @@ export function FollowButtons() {
         />
       </View>
       <View style={styles.bottom}>
-        {!following && (
+        {offersRecentre && (
           <Button
             pill
             tone="floating"
@@ -75,6 +76,7 @@ const styles = StyleSheet.create({
     flex: 1,
     justifyContent: 'flex-end',
     padding: space.m,
+    paddingBottom: size.credits,
     pointerEvents: 'box-none',
   },
   // On a short screen they wrap into a second column rather than run under the trip bar.
@@ -90,8 +92,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'flex-end',
-    // Clear of the map's credits.
-    paddingBottom: space.xl,
     pointerEvents: 'box-none',
   },
   recentre: { marginRight: 'auto' },

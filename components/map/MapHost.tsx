@@ -1,14 +1,11 @@
 import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { hasBuiltInMap, hasGoogleMap } from '@/config/build';
 import { useServices } from '@/contexts/ServicesContext';
 import type { CameraEngine } from '@/core/camera/engine';
-import { useCoveredInsets } from '@/hooks/useCoveredInsets';
 import { layout } from '@/style/theme';
-import { space } from '@/style/tokens';
 
 import { BuiltInMap } from './builtin/BuiltInMap';
 import { MapCredits } from './builtin/MapCredits';
@@ -46,7 +43,7 @@ export function MapHost({ visible }: { visible: boolean }) {
               if (builtIn.current) camera.host.report('builtIn', builtIn.current, event);
             }}
           />
-          <Credits />
+          <MapCredits />
         </Sheet>
       )}
       {hasGoogleMap && (
@@ -70,18 +67,7 @@ function Sheet({ shown, children }: { shown: boolean; children: ReactNode }) {
   );
 }
 
-function Credits() {
-  const safe = useSafeAreaInsets();
-  const { bottom } = useCoveredInsets();
-  return (
-    <View style={[layout.overlay, styles.credits, { bottom, left: safe.left }]}>
-      <MapCredits />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   sheet: { position: 'absolute', inset: 0 },
   hidden: { opacity: 0, pointerEvents: 'none' },
-  credits: { justifyContent: 'flex-end', alignItems: 'flex-start', padding: space.xs },
 });

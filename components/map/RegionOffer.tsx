@@ -1,9 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
 import { useServices } from '@/contexts/ServicesContext';
-import { GLOBE_BELOW_ZOOM } from '@/core/camera/handover';
 import { useHealth } from '@/hooks/useHealth';
 import { useScreenRoom } from '@/hooks/useScreenRoom';
 import { space } from '@/style/tokens';
@@ -11,13 +9,12 @@ import { space } from '@/style/tokens';
 /** Close enough for street names and buildings. */
 const REGION_ZOOM = 15;
 
-/** On the globe, offers the regions that the backend has streets and routes for. */
+/** Offers the regions that the backend has streets and routes for. */
 export function RegionOffer() {
   const { camera } = useServices();
-  const onGlobe = useStore(camera.view, ({ zoom }) => zoom < GLOBE_BELOW_ZOOM);
   const regions = useHealth()?.regions;
   const { narrow } = useScreenRoom();
-  if (!onGlobe || !regions?.length) return null;
+  if (!regions?.length) return null;
   return (
     <ScrollView
       horizontal

@@ -65,7 +65,9 @@ export function PlanOnMap({ plan, planned, showingSteps }: Props) {
       ? decodePolyline(storedLine)
       : all.flatMap((route) => lineOf(route).points);
     if (ends.length > 1) camera.fit(boundsOf([...ends, ...line]));
-    else if (ends[0]) camera.reveal(ends[0]);
+    // A pin stands above its point, so at the edge of a small map the header would hide it.
+    else if (to) camera.show({ ...to, zoom: camera.view.getState().zoom });
+    else if (from) camera.reveal(from);
   }, [camera, waiting, showingSteps, from, to, storedLine, all]);
 
   useMapTap((tap) => {

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -7,14 +7,11 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/contexts/ServicesContext';
 import { useCoveredInsets } from '@/hooks/useCoveredInsets';
+import { useLiveRegion } from '@/hooks/useLiveRegion';
 import { layout } from '@/style/theme';
 import { colors, radius, shadows, size, space } from '@/style/tokens';
 
 const DEFAULT_DURATION_MS = 4000;
-
-const CREDITS_PX = 16;
-// Clears the map's credits and its bottom row of buttons, which a drawer replaces.
-const BOTTOM_ROW_PX = 80;
 
 /** Shows the passing notice. Over the map it stays above drawers and the trip bar. */
 export function NoticeHost({ overMap }: { overMap: boolean }) {
@@ -22,20 +19,23 @@ export function NoticeHost({ overMap }: { overMap: boolean }) {
   const { bottom } = useSafeAreaInsets();
   const { notices } = useServices();
   const notice = useStore(notices.store, ({ current }) => current);
+  const live = useLiveRegion(notice?.text);
 
   useEffect(() => {
     if (!notice) return;
-    AccessibilityInfo.announceForAccessibility(notice.text);
     const timer = setTimeout(() => notices.dismiss(), notice.durationMs ?? DEFAULT_DURATION_MS);
     return () => clearTimeout(timer);
   }, [notices, notice]);
 
   if (!notice) return null;
   const { text, action } = notice;
-  const aboveMapPx = covered.bottom > 0 ? covered.bottom + CREDITS_PX : BOTTOM_ROW_PX;
+  // Clear of the map's credits, and of its bottom row of buttons unless a drawer replaces that.
+  const aboveMapPx = size.credits + (covered.bottom || size.control + space.m);
   return (
-    <View style={[layout.overlay, styles.host, { bottom: overMap ? aboveMapPx : bottom }]}>
-      <View role="alert" style={[layout.panel, styles.bar]}>
+    <View
+      style={[layout.overlay, styles.host, { bottom: overMap ? aboveMapPx : bottom + space.m }]}
+    >
+      <View {...live} role="alert" style={[layout.panel, styles.bar]}>
         <Text variant="small" color={colors.onAccent} style={styles.text}>
           {text}
         </Text>
@@ -56,7 +56,7 @@ export function NoticeHost({ overMap }: { overMap: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  host: { justifyContent: 'flex-end', padding: space.m },
+  host: { justifyContent: 'flex-end', paddingHorizontal: space.m },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,10 +1,13 @@
 /** Puts one trip on the map. A fix redraws only the traveller and how much of the line is grey. */
+import isEqual from 'lodash/isEqual';
+import { Dimensions } from 'react-native';
+
 import { boundsOf } from '@/core/geo/bounds';
 import { pointOf } from '@/core/geo/point';
 import { type FollowView, followView } from '@/core/guidance/followView';
 import type { Arrived, GuidanceState, Travelling } from '@/core/guidance/state';
 import type { MapScene } from '@/core/map/scene';
-import { pointAt, sliceLine, stepStartM } from '@/core/route/line';
+import { pointAt, sliceLine } from '@/core/route/line';
 import { TURN_ZOOM, turnArrow } from '@/core/route/turnArrow';
 import type { CameraController } from '@/services/camera/types';
 import { connectors } from '@/services/planner/planScene';
@@ -12,10 +15,9 @@ import type { Scene } from '@/services/scene';
 import { colors } from '@/style/tokens';
 
 import { TICK_MS } from './feeds';
+import { streetLabel } from './streetLabel';
 import type { GuidanceStatus } from './types';
 
-/** How far past a turn its street's name goes, clear of the arrow. */
-const LABEL_AFTER_M = 50;
 /** The room that the overview leaves below the route for the Re-centre button. */
 const RECENTRE_SHARE = 0.25;
 
@@ -39,18 +41,6 @@ function routeParts({ trip, route, ground, status }: Travelling | Arrived): Part
   };
 }
 
-function turnParts({ route, ground }: Travelling, turnIndex: number): Partial<MapScene> {
-  const arrow = turnArrow(route, turnIndex);
-  const street = route.steps[turnIndex]?.street;
-  if (arrow.length === 0) return { turnArrow: null, labels: [] };
-  const labelM = Math.min(
-    stepStartM(route, turnIndex) + LABEL_AFTER_M,
-    stepStartM(route, turnIndex + 1),
-  );
-  const label = { ...pointAt(ground.line, labelM), id: 'street', strong: true };
-  return { turnArrow: arrow, labels: street ? [{ ...label, text: street }] : [] };
-}
-
 export function createTripMap({ scene, camera, northUp, pace }: Options) {
   let drawn: Partial<MapScene> = {};
   let shown: Travelling | undefined;
@@ -62,16 +52,24 @@ export function createTripMap({ scene, camera, northUp, pace }: Options) {
     scene.draw(parts);
   }
 
-  /** The street's name would hide the route in any but the following view. */
-  function drawTurn(state: Travelling, turnIndex = state.progress.stepIndex + 1) {
-    draw({ ...turnParts(state, turnIndex), ...(subject !== 'traveller' && { labels: [] }) });
+  function drawTurn({ route, progress }: Travelling, turnIndex = progress.stepIndex + 1) {
+    const arrow = turnArrow(route, turnIndex);
+    draw({ turnArrow: arrow.length > 0 ? arrow : null, labels: [] });
   }
 
   function aimCamera() {
-    if (!view) return;
+    if (!view || !shown) return;
     const { point, zoom, bearingDeg, pitchDeg } = view;
     const facing = northUp() ? { bearingDeg: 0, pitchDeg: 0 } : { bearingDeg, pitchDeg };
-    camera.trackTrip({ center: point, zoom, ...facing }, TICK_MS);
+    const target = { center: point, zoom, ...facing };
+    camera.trackTrip(target, TICK_MS);
+
+    // The street's name would hide the route in any but the following view.
+    if (subject !== 'traveller') return;
+    const turnIndex = shown.progress.stepIndex + 1;
+    const label = streetLabel(shown.route, turnIndex, target, Dimensions.get('window'));
+    const labels = label ? [label] : [];
+    if (!isEqual(labels, drawn.labels)) draw({ labels });
   }
 
   function showTravelling(state: Travelling) {

@@ -89,6 +89,7 @@ test('the map says where it has no streets or no imagery', async () => {
   expect(screen.getByText(/imagery ends/)).toBeTruthy();
   await lookAt(services, { lat: 35.7, lon: 139.7 }, 14);
   expect(screen.getByText(/No street map/)).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Explore Alderton' })).toBeTruthy();
   await press('Dismiss');
   expect(screen.queryByText(/No street map/)).toBeNull();
 });

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
+import { RegionOffer } from '@/components/map/RegionOffer';
 import { Notice } from '@/components/ui/Notice';
 import { useServices } from '@/contexts/ServicesContext';
 import { regionAt } from '@/core/api/coverage';
@@ -8,13 +9,13 @@ import { gapAt, type MapGap } from '@/core/map/coverage';
 import { useHealth } from '@/hooks/useHealth';
 
 const TEXTS: Record<MapGap, string> = {
-  streets: 'No street map here. It needs a region extract or a Google Maps key.',
+  streets: 'No street map here. It needs a map extract or a Google key.',
   imagery: 'Satellite imagery ends at country scale. Close-ups need a Google Maps key.',
   relief: 'Relief ends at country scale. Close-ups need a Google Maps key.',
 };
 
 /** Says what the built-in map lacks at this place and zoom, and what would bring it. */
-export function CoverageNotice() {
+export function CoverageNotice({ offersRegions }: { offersRegions?: boolean }) {
   const { camera } = useServices();
   const health = useHealth();
   const isBuiltIn = useStore(camera.status, ({ engine }) => engine === 'builtIn');
@@ -26,5 +27,10 @@ export function CoverageNotice() {
   const [dismissed, setDismissed] = useState<readonly MapGap[]>([]);
 
   if (!isBuiltIn || !gap || dismissed.includes(gap)) return null;
-  return <Notice text={TEXTS[gap]} onDismiss={() => setDismissed([...dismissed, gap])} />;
+  return (
+    <>
+      <Notice text={TEXTS[gap]} onDismiss={() => setDismissed([...dismissed, gap])} />
+      {offersRegions && gap === 'streets' && <RegionOffer />}
+    </>
+  );
 }
