@@ -7,12 +7,14 @@ import { SaveTripDialog } from '@/components/saved/SaveTripDialog';
 import { Button } from '@/components/ui/Button';
 import { Drawer } from '@/components/ui/Drawer';
 import { IconDisc } from '@/components/ui/IconDisc';
-import { Text } from '@/components/ui/Text';
+import { ROW_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useServices } from '@/contexts/ServicesContext';
 import { formatDistance, formatDuration } from '@/core/format/measures';
 import type { Arrived } from '@/core/guidance/state';
 import { shortfallText } from '@/core/guidance/wording';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useLiveRegion } from '@/hooks/useLiveRegion';
+import { useScreenRoom } from '@/hooks/useScreenRoom';
 import { useUnits } from '@/hooks/useUnits';
 import { tripDraft } from '@/services/guidance/tripDraft';
 import { addressQuery } from '@/services/selection/placeQueries';
@@ -26,7 +28,12 @@ const DISC_SIZE = 56;
 function Total({ value, label }: { value: string; label: string }) {
   return (
     <View accessible style={styles.total}>
-      <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant="heading"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={ROW_FONT_SCALE}
+      >
         {value}
       </Text>
       <Text variant="caption" color={colors.textSecondary}>
@@ -44,6 +51,7 @@ export function ArrivalDrawer({ arrived }: { arrived: Arrived }) {
   const units = useUnits();
   const simulated = useStore(guidance.status, ({ preview }) => preview !== null);
   const { data: address } = useQuery(addressQuery(api, trip.destination));
+  const { cramped } = useScreenRoom();
   const [saving, setSaving] = useState(false);
 
   const { label } = trip.destination;
@@ -51,6 +59,8 @@ export function ArrivalDrawer({ arrived }: { arrived: Arrived }) {
   const detail = shortfall
     ? `${shortfallText(shortfall, (distanceM) => formatDistance(distanceM, units))} from here`
     : address;
+  const headline = shortfall ? 'The route ends here' : 'You have arrived';
+  const live = useLiveRegion(headline);
 
   function finish() {
     guidance.stop();
@@ -58,13 +68,33 @@ export function ArrivalDrawer({ arrived }: { arrived: Arrived }) {
     if (!simulated) navigation.navigate('Map');
   }
 
+  const totals = (
+    <View style={styles.totals}>
+      <Total label="Distance" value={formatDistance(earlierM + route.distanceM, units)} />
+      <View style={styles.divider} />
+      <Total label="Time" value={formatDuration((arrivedAtMs - startedAtMs) / 1000)} />
+      <View style={styles.divider} />
+      {simulated ? (
+        <Total label="Simulated" value="Preview" />
+      ) : (
+        <Total label="Arrived" value={clockTime(arrivedAtMs)} />
+      )}
+    </View>
+  );
+
   return (
     <>
       <Drawer label="Arrival" onClose={finish} maxShare={0.85}>
         <View style={styles.summary}>
-          <IconDisc icon={shortfall ? 'directions-walk' : 'check'} color={color} size={DISC_SIZE} />
-          <Text role="heading" variant="headline" color={color} style={styles.centred}>
-            {shortfall ? 'The route ends here' : 'You have arrived'}
+          {!cramped && (
+            <IconDisc
+              icon={shortfall ? 'directions-walk' : 'check'}
+              color={color}
+              size={DISC_SIZE}
+            />
+          )}
+          <Text {...live} role="heading" variant="headline" color={color} style={styles.centred}>
+            {headline}
           </Text>
           <Text variant="heading" numberOfLines={2} style={styles.centred}>
             {label}
@@ -80,17 +110,7 @@ export function ArrivalDrawer({ arrived }: { arrived: Arrived }) {
             </Text>
           ) : null}
         </View>
-        <View style={styles.totals}>
-          <Total label="Distance" value={formatDistance(earlierM + route.distanceM, units)} />
-          <View style={styles.divider} />
-          <Total label="Time" value={formatDuration((arrivedAtMs - startedAtMs) / 1000)} />
-          <View style={styles.divider} />
-          {simulated ? (
-            <Total label="Simulated" value="Preview" />
-          ) : (
-            <Total label="Arrived" value={clockTime(arrivedAtMs)} />
-          )}
-        </View>
+        {!cramped && totals}
         <View style={styles.buttons}>
           <Button
             tone="outlined"
@@ -100,6 +120,7 @@ export function ArrivalDrawer({ arrived }: { arrived: Arrived }) {
           />
           <Button label="Done" onPress={finish} style={layout.fill} />
         </View>
+        {cramped && totals}
       </Drawer>
       {saving && <SaveTripDialog trip={tripDraft(trip)} onClose={() => setSaving(false)} />}
     </>

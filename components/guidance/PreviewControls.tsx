@@ -18,7 +18,7 @@ export function PreviewControls() {
   const { speed, paused } = preview;
   return (
     <View style={styles.row}>
-      <Text variant="bodyMedium" numberOfLines={1} style={layout.fill}>
+      <Text variant="bodyMedium" numberOfLines={1} adjustsFontSizeToFit style={layout.fill}>
         Preview
       </Text>
       {PREVIEW_SPEEDS.map((option) => (

@@ -44,7 +44,7 @@ function Detail({ icon, label, text, url }: DetailProps) {
       </Text>
     </>
   );
-  if (!url) return <View style={styles.detail}>{content}</View>;
+  if (!url) return <View style={[styles.detail, styles.lines]}>{content}</View>;
   const open = () =>
     Linking.openURL(url).catch(() => notices.show({ text: `Couldn't open ${text}` }));
   return (
@@ -67,4 +67,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.m,
     paddingVertical: space.s,
   },
+  lines: { alignItems: 'flex-start' },
 });

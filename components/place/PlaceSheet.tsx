@@ -17,6 +17,7 @@ import type { SavedPlace } from '@/core/model/saved';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePlaceName } from '@/hooks/usePlaceName';
 import { useRouteTo } from '@/hooks/useRouteTo';
+import { useScreenRoom } from '@/hooks/useScreenRoom';
 import { useUnits } from '@/hooks/useUnits';
 import type { ShownPlace } from '@/services/selection/createSelection';
 import { shareText } from '@/services/shareText';
@@ -26,6 +27,8 @@ import { colors, radius, size, space } from '@/style/tokens';
 import { PlaceDetails } from './PlaceDetails';
 
 const MAX_SHARE = 0.6;
+
+const unbroken = (words: string) => words.replaceAll(' ', '\u00a0');
 
 interface Props {
   place: ShownPlace;
@@ -39,13 +42,14 @@ export function PlaceSheet({ place, saved, onClose }: Props) {
   const navigation = useAppNavigation();
   const routeTo = useRouteTo();
   const units = useUnits();
+  const { cramped } = useScreenRoom();
   const [saving, setSaving] = useState(false);
   const { name, label, address, locality, lookup } = usePlaceName(
     saved ? { ...place, name: saved.name, address: place.address ?? saved.address } : place,
   );
   const away = useStore(
     location.store,
-    ({ fix }) => fix && `${formatDistance(distanceM(fix, place), units)} away`,
+    ({ fix }) => fix && unbroken(`${formatDistance(distanceM(fix, place), units)} away`),
   );
   const point = pointOf(place);
   const coordinates = formatCoordinates(point);
@@ -59,6 +63,15 @@ export function PlaceSheet({ place, saved, onClose }: Props) {
       (outcome) => outcome === 'copied' && notices.show({ text: 'Coordinates copied' }),
       () => notices.show({ text: "Couldn't share the coordinates" }),
     );
+
+  const well = (
+    <View style={styles.coordinates}>
+      <Icon name="place" size={size.rowIcon} color={colors.textSecondary} />
+      <Text selectable variant="coordinates" style={layout.fill}>
+        {coordinates}
+      </Text>
+    </View>
+  );
 
   return (
     <>
@@ -76,12 +89,7 @@ export function PlaceSheet({ place, saved, onClose }: Props) {
           />
         )}
         <View style={styles.body}>
-          <View style={styles.coordinates}>
-            <Icon name="place" size={size.rowIcon} color={colors.textSecondary} />
-            <Text selectable variant="coordinates" style={layout.fill}>
-              {coordinates}
-            </Text>
-          </View>
+          {!cramped && well}
           <Button
             icon="directions"
             label="Route here"
@@ -100,6 +108,7 @@ export function PlaceSheet({ place, saved, onClose }: Props) {
             )}
             <Tile icon="share" label="Share coordinates" onPress={() => void share()} />
           </View>
+          {cramped && well}
           <PlaceDetails place={place} note={saved?.note} />
         </View>
       </Drawer>

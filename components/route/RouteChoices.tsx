@@ -56,7 +56,7 @@ export function RouteChoices({ routes, chosen, onChoose, onSteps }: Props) {
           aria-checked={on}
           aria-label={[time, length, describe(route, routes)].filter(Boolean).join(', ')}
           onPress={() => onChoose(route)}
-          style={sideBySide ? styles.column : styles.row}
+          style={sideBySide ? styles.column : [styles.row, !on && styles.fullRow]}
         >
           {sideBySide ? (
             <>
@@ -110,6 +110,7 @@ const styles = StyleSheet.create({
   },
   chosen: { borderColor: colors.accent, backgroundColor: colors.accentTint },
   row: { flex: 1, justifyContent: 'center', paddingLeft: space.m, paddingVertical: 6 },
+  fullRow: { paddingRight: space.m },
   column: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   chosenLine: { marginBottom: -space.m },
   steps: { minHeight: size.target },

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Drawer } from '@/components/ui/Drawer';
 import { DrawerHeader } from '@/components/ui/DrawerHeader';
 import type { Route } from '@/core/model/route';
+import { useScreenRoom } from '@/hooks/useScreenRoom';
 import { useStepOnMap } from '@/hooks/useStepOnMap';
 import type { CompletePlan } from '@/services/planner/plan';
 import { space } from '@/style/tokens';
@@ -14,6 +15,7 @@ import { StepList } from './StepList';
 import { TripActions } from './TripActions';
 
 const HEIGHT_SHARE = 0.66;
+const CRAMPED_SHARE = 0.8;
 
 interface Props {
   plan: CompletePlan;
@@ -24,9 +26,10 @@ interface Props {
 export function StepsDrawer({ plan, route, onClose }: Props) {
   const [selectedIndex, select] = useState<number | null>(null);
   const { label } = plan.destination;
+  const { cramped } = useScreenRoom();
   useStepOnMap(route, selectedIndex);
   return (
-    <Drawer label="Steps" heightShare={HEIGHT_SHARE} onClose={onClose}>
+    <Drawer label="Steps" heightShare={cramped ? CRAMPED_SHARE : HEIGHT_SHARE} onClose={onClose}>
       <View style={styles.header}>
         <DrawerHeader
           title={<RouteFigures route={route} variant="title" />}

@@ -1,9 +1,10 @@
-import { type ComponentProps, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SaveTripDialog } from '@/components/saved/SaveTripDialog';
 import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Route, Waypoint } from '@/core/model/route';
 import { usePlaceName } from '@/hooks/usePlaceName';
@@ -23,7 +24,6 @@ function useWaypoint({ label, source, point }: CompletePlan['origin']): Waypoint
 export function TripActions({ plan, route }: { plan: CompletePlan; route: Route }) {
   const { guidance } = useServices();
   const start = useStartTrip();
-  const { narrow } = useScreenRoom();
   const [saving, setSaving] = useState(false);
   const [starting, setStarting] = useState(false);
   const origin = useWaypoint(plan.origin);
@@ -31,26 +31,19 @@ export function TripActions({ plan, route }: { plan: CompletePlan; route: Route 
   const trip = { route, mode: routedMode(plan.mode), origin, destination };
   // Someone who is far from anywhere covered has no use for guidance.
   const previewFirst = plan.origin.source === 'standIn';
-  const emphasis = (main: boolean, icon: IconName): Partial<ComponentProps<typeof Button>> => ({
-    tone: main ? 'filled' : 'outlined',
-    icon: main || !narrow ? icon : undefined,
-    style: [styles.action, main && styles.main],
-  });
 
   return (
     <View style={styles.actions}>
-      <Button
-        {...emphasis(false, 'bookmark-border')}
-        label="Save trip"
-        onPress={() => setSaving(true)}
-      />
-      <Button
-        {...emphasis(previewFirst, 'play-arrow')}
+      <Action icon="bookmark-border" label="Save trip" onPress={() => setSaving(true)} />
+      <Action
+        main={previewFirst}
+        icon="play-arrow"
         label="Preview"
         onPress={() => guidance.preview(trip)}
       />
-      <Button
-        {...emphasis(!previewFirst, 'navigation')}
+      <Action
+        main={!previewFirst}
+        icon="navigation"
         label="Start"
         disabled={starting}
         onPress={() => {
@@ -60,6 +53,24 @@ export function TripActions({ plan, route }: { plan: CompletePlan; route: Route 
       />
       {saving && <SaveTripDialog trip={tripDraft(trip)} onClose={() => setSaving(false)} />}
     </View>
+  );
+}
+
+interface ActionProps {
+  label: string;
+  icon: IconName;
+  main?: boolean;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+/** To stay in one row, the lesser actions give up their icons, and then their words. */
+function Action({ main, icon, ...props }: ActionProps) {
+  const { narrow, cramped } = useScreenRoom();
+  if (main) return <Button icon={icon} style={[styles.action, styles.main]} {...props} />;
+  if (cramped) return <IconButton tone="outlined" icon={icon} {...props} />;
+  return (
+    <Button tone="outlined" icon={narrow ? undefined : icon} style={styles.action} {...props} />
   );
 }
 

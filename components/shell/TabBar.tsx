@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { ROW_FONT_SCALE, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ScreenName } from '@/hooks/useAppNavigation';
 import { layout } from '@/style/theme';
@@ -43,7 +43,12 @@ export function TabBar({ current, onSelect }: Props) {
               <View style={[styles.pill, selected && styles.selectedPill]}>
                 <Icon name={icon} color={color} />
               </View>
-              <Text variant="captionMedium" color={color} numberOfLines={1}>
+              <Text
+                variant="captionMedium"
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={ROW_FONT_SCALE}
+              >
                 {name}
               </Text>
             </Touchable>

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLiveRegion } from '@/hooks/useLiveRegion';
+import { useScreenRoom } from '@/hooks/useScreenRoom';
 import { layout } from '@/style/theme';
 import { colors, size, space } from '@/style/tokens';
 
@@ -14,14 +16,16 @@ interface Props {
 }
 
 export function DrawerHeader({ title, subtitle, onClose }: Props) {
+  const { cramped } = useScreenRoom();
+  const live = useLiveRegion(typeof title === 'string' ? title : undefined, subtitle);
   return (
     <View style={styles.header}>
-      <View aria-live="polite" style={layout.fill}>
+      <View {...live} style={layout.fill}>
         <Text role="heading" variant="title" numberOfLines={2}>
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="small" color={colors.textSecondary} numberOfLines={3}>
+          <Text variant="small" color={colors.textSecondary} numberOfLines={cramped ? 2 : 3}>
             {subtitle}
           </Text>
         )}

@@ -28,7 +28,7 @@ export function ListRow({ icon, iconColor, title, subtitle, detail, actions, onP
       <Touchable style={styles.main} onPress={onPress}>
         <IconDisc icon={icon} color={iconColor} />
         <View style={layout.fill}>
-          <Text variant="bodyMedium" numberOfLines={1}>
+          <Text variant="bodyMedium" numberOfLines={2}>
             {title}
           </Text>
           {!!subtitle && (
