@@ -84,8 +84,11 @@ export default function configure(): ExpoConfig {
     android: {
       package: APP_ID,
       adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: ICON_GROUND },
-      // Expo's template and expo-sensors ask for these; the app uses none of them.
+      // Android would copy saved places and searches to the user's Google account. iOS doesn't.
+      allowBackup: false,
+      // Expo's template, expo-network and expo-sensors ask for these; the app uses none of them.
       blockedPermissions: [
+        'android.permission.ACCESS_WIFI_STATE',
         'android.permission.ACTIVITY_RECOGNITION',
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.SYSTEM_ALERT_WINDOW',

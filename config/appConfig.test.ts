@@ -69,6 +69,10 @@ describe('a build with keys and an https backend', () => {
     ).toEqual(['NSLocalNetworkUsageDescription', 'NSLocationWhenInUseUsageDescription']);
   });
 
+  test('keeps what is saved out of cloud backups', () => {
+    expect(native.application.$['android:allowBackup']).toBe('false');
+  });
+
   test('allows no cleartext', () => {
     expect(native.application.$['android:usesCleartextTraffic']).toBe('false');
     expect(native.plist.NSAppTransportSecurity).toEqual({
