@@ -1,4 +1,4 @@
-import { writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import { homedir } from 'node:os';
 import path from 'node:path';
 
@@ -115,6 +115,23 @@ describe('a .env file', () => {
     expect(readEnvFile(path.join(scratchFolder(), '.env'), jest.fn())).toEqual({});
   });
 
+  it('is not a folder of that name', () => {
+    const folder = path.join(scratchFolder(), '.env');
+    mkdirSync(folder);
+    expect(readEnvFile(folder, jest.fn())).toEqual({});
+  });
+
+  it.each(['~', '$HOME', '${HOME}'])('may start a path with %s', (home) => {
+    expect(parseSettings(read(`DATA_DIR=${home}/maps`)).dataDir).toBe(path.join(homedir(), 'maps'));
+  });
+
+  it('keeps the backslashes of quoted Windows paths', () => {
+    const [nepal, rome] = ['C:\\maps\\nepal.pbf', 'C:\\rome.pbf'];
+    const settings = parseSettings(read(`DATA_DIR="D:\\new"\nREGION_FILES="${nepal}", "${rome}"`));
+    expect(settings.dataDir).toBe(path.resolve('D:\\new'));
+    expect(settings.regionFiles).toEqual([path.resolve(nepal), path.resolve(rome)]);
+  });
+
   it('may have a BOM, Windows line ends, comments, spaces, quotes and exports', () => {
     const text = '\ufeffPORT = 9000 # mine\r\n\r\n  # note\r\nexport HOST="::1"\r\nDATA_DIR=\r\n';
     expect(read(text)).toEqual({ PORT: '9000', HOST: '::1', DATA_DIR: '' });
@@ -128,6 +145,7 @@ describe('a .env file', () => {
   it('is refused at a line that cannot be read', () => {
     expect(() => read('PORT=1\nHOST 0.0.0.0')).toThrow(/^Line 2 of .*NAME=value/);
     expect(() => read(Buffer.from('\ufeffPORT=1', 'utf16le'))).toThrow(/Line 1 .*UTF-8/);
+    expect(() => read(Buffer.from('DATA_DIR=données', 'latin1'))).toThrow(/Line 1 .*UTF-8/);
   });
 
   it('draws a warning for a misspelt name, but not for a setting of the app', () => {

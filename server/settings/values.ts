@@ -6,7 +6,7 @@ import path from 'node:path';
 import { z } from 'zod';
 
 /** Shells on Windows and `docker --env-file` leave quotes in the value. */
-const unquote = (text: string): string => text.replace(/^[\s"'“”‘’]+|[\s"'“”‘’]+$/g, '');
+const unquote = (text: string): string => text.replace(/^[\s"'`“”‘’]+|[\s"'`“”‘’]+$/g, '');
 
 /** A setting that may be left out, or left empty. */
 export const optional = <Value>(schema: z.ZodType<Value, string>) =>
@@ -26,9 +26,10 @@ export const listOf = <Item>(item: z.ZodType<Item, string>) =>
 export const wholeNumber = (problem: string, max = Number.MAX_SAFE_INTEGER) =>
   z.string().regex(/^\d+$/, problem).transform(Number).pipe(z.number(problem).max(max, problem));
 
+/** No shell expands what is in `.env`. */
 export const filePath = z
   .string()
-  .transform((text) => path.resolve(text.replace(/^~(?=$|[/\\])/, homedir)));
+  .transform((text) => path.resolve(text.replace(/^(~|\$HOME|\$\{HOME\})(?=$|[/\\])/, homedir)));
 
 export const hostName = z
   .string()
