@@ -37,6 +37,10 @@ function readPoint(text: string): LatLon | null {
   return point && Math.abs(point.lat) <= 90 && Math.abs(point.lon) <= 180 ? point : null;
 }
 
+/** A link writes spaces as plus signs, and its "48,2" is never one number with a decimal comma. */
+const linkedText = (place: string) =>
+  place.replace(/[+ ]+/g, ' ').replace(/^(-?\d+),(\d+)$/, '$1, $2');
+
 /** The point that typed or pasted text names, with a link's zoom. Null for anything else. */
 export function parseCoordinates(text: string): (LatLon & { zoom?: number }) | null {
   if (text.length > MAX_LINK_LENGTH) return null;
@@ -45,9 +49,7 @@ export function parseCoordinates(text: string): (LatLon & { zoom?: number }) | n
   const link = readLink(plain);
   if (!link) return readPoint(plain);
 
-  const point = link.places
-    .map((place) => place && readPoint(place.replace(/\++/g, ' ').replace(/ +/g, ' ')))
-    .find(Boolean);
+  const point = link.places.map((place) => place && readPoint(linkedText(place))).find(Boolean);
   const zoom = Number(link.zoom);
   if (!point) return null;
   return zoom >= 0 && zoom <= MAX_LINK_ZOOM ? { ...point, zoom } : point;
