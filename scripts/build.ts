@@ -1,4 +1,6 @@
 /** Builds what is missing or stale. Name parts (`server`, `pages`, `web`) to build only those. */
+import 'dotenv/config';
+
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
@@ -12,6 +14,8 @@ import { QUIET_EXPO, run } from './run';
 interface Part {
   title: string;
   inputs: string[];
+  /** A setting that is built into it. */
+  setting?: string;
   output: string;
   make: () => Promise<unknown> | void;
 }
@@ -36,13 +40,14 @@ const PARTS: Record<string, Part> = {
   },
   pages: {
     title: 'the map and panorama pages',
-    inputs: ['pages', 'scripts/pages'],
+    inputs: ['pages', 'scripts/pages', 'server/world', 'server/places/world'],
     output: 'components/web/map.generated.json',
     make: buildPages,
   },
   web: {
     title: 'the web app',
-    inputs: [...APP_FOLDERS, ...APP_FILES, 'public', '.env'],
+    inputs: [...APP_FOLDERS, ...APP_FILES, 'public'],
+    setting: process.env.BACKEND_URL,
     output: 'dist/web/index.html',
     make() {
       run('npx expo export --platform web --output-dir dist/web', QUIET_EXPO);
@@ -61,8 +66,8 @@ function compress(file: string): void {
   writeFileSync(`${file}.br`, brotliCompressSync(content, { params }));
 }
 
-function fingerprint(inputs: string[]): string {
-  const hash = createHash('sha1').update(process.env.BACKEND_URL ?? '');
+function fingerprint({ inputs, setting = '' }: Part): string {
+  const hash = createHash('sha1').update(setting);
   for (const file of [...inputs, ...SHARED_INPUTS].flatMap(filesUnder)) {
     if (!/\.test\.|[\\/]testing[\\/]/.test(file)) hash.update(file).update(readFileSync(file));
   }
@@ -71,10 +76,11 @@ function fingerprint(inputs: string[]): string {
 
 async function buildStale(names: string[]): Promise<void> {
   mkdirSync('.cache', { recursive: true });
-  for (const [name, { title, inputs, output, make }] of Object.entries(PARTS)) {
+  for (const [name, part] of Object.entries(PARTS)) {
     if (names.length > 0 && !names.includes(name)) continue;
+    const { title, output, make } = part;
     const stamp = `.cache/${name}.built`;
-    const current = fingerprint(inputs);
+    const current = fingerprint(part);
     if (existsSync(output) && existsSync(stamp) && readFileSync(stamp, 'utf8') === current)
       continue;
     console.error(`Building ${title}…`);

@@ -51,7 +51,6 @@ async function mapData(): Promise<Embedded> {
 
 async function pageHtml(name: PageName): Promise<string> {
   const entry = path.join(ROOT, 'pages', name, 'main.ts');
-  if (!existsSync(entry)) return '';
   const [{ script, styles }, data] = await Promise.all([
     bundle(entry),
     name === 'map' ? mapData() : null,
