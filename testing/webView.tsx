@@ -29,8 +29,6 @@ export class WebView extends Component<any> {
   }
 }
 
-export default WebView;
-
 /** The copy of a page that is mounted now. After `kill`, ask again for its replacement. */
 export function embeddedPage(name: PageName) {
   const view = [...mounted].find(({ props }) => props.testID === `${name}-page`);

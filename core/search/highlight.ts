@@ -2,7 +2,7 @@
 import { foldedWords, foldLetters } from './fold';
 
 /** Offsets into the name, as `slice` takes them. */
-export interface TextRange {
+interface TextRange {
   start: number;
   end: number;
 }

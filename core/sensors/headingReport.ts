@@ -1,7 +1,7 @@
 import { wrap360 } from '@/core/geo/angles';
 
 /** What expo-location's heading feed sends. `accuracy` runs from 0, unreliable, to 3. */
-export interface HeadingReport {
+interface HeadingReport {
   magHeading: number;
   trueHeading: number;
   accuracy: number;

@@ -3,7 +3,7 @@ import { wrap360 } from '@/core/geo/angles';
 import type { Fix } from '@/core/model/fix';
 
 /** The shape that expo-location and the browser's Geolocation API share. */
-export interface ReportedCoordinates {
+interface ReportedCoordinates {
   latitude: number;
   longitude: number;
   accuracy: number | null;

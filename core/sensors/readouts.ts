@@ -13,7 +13,7 @@ const SPEED_UNITS = {
 };
 
 /** A figure, or why there is none: the fix lacks it, or is too poor to be believed. */
-export type Readout = { figure: string } | { reason: 'missing' | 'weakSignal' };
+type Readout = { figure: string } | { reason: 'missing' | 'weakSignal' };
 
 export function speedReadout(fix: Fix, units: Units, nowMs: number): Readout {
   if (fix.speedMps === undefined) return { reason: 'missing' };

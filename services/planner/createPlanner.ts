@@ -33,7 +33,7 @@ const EMPTY_PLAN = {
   savedTrip: null,
 };
 
-export interface Planner {
+interface Planner {
   store: Store<Plan>;
   /** A new trip to a place, from the user unless a start is already waiting for a destination. */
   routeTo(destination: Waypoint): void;

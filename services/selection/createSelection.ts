@@ -19,7 +19,7 @@ interface SelectionState {
   nearby: NearbySearch | null;
 }
 
-export interface Selection {
+interface Selection {
   store: Store<SelectionState>;
   /** Flies to a place and opens its sheet. */
   flyTo(place: ShownPlace): void;
