@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { HOME } from '@/services/api/testing/fakePlacesApi';
 import { googleMap } from '@/testing/googleMap';
 import { openTab, press, wait } from '@/testing/renderApp';
+import { componentsRenderedDuring } from '@/testing/rerenders';
 
 import { loadGlobePage } from './testing/globePage';
 import { googleDriver } from './testing/googleDriver';
@@ -103,27 +104,16 @@ test('on other tabs the map is hidden, and stays mounted', async () => {
   expect(googleMap().frames).toBe(frames);
 });
 
-/** The components that re-render during `action`: those that hand their children new props. */
-async function renderedDuring(action) {
-  const before = new Map(screen.UNSAFE_root.findAll(() => true).map((node) => [node, node.props]));
-  await action();
-  const isNew = (node) => before.get(node) !== node.props;
-  const sources = screen.UNSAFE_root.findAll(isNew, { deep: false }).map(
-    ({ parent }) => parent.type.name,
-  );
-  return [...new Set(sources)].sort();
-}
-
 test('during a gesture, React re-renders only the readout and the compass needle', async () => {
   const { app, globe } = await open(14);
-  const onGoogle = await renderedDuring(() =>
+  const onGoogle = await componentsRenderedDuring(() =>
     app.twoFingers({ scale: 2, twistDeg: 50, at: [40, 90] }),
   );
   expect(onGoogle).toEqual(['CompassNeedle', 'Readout']);
 
   await app.twoFingers({ scale: 2 ** -12 });
   await app.rest();
-  const onGlobe = await renderedDuring(async () => {
+  const onGlobe = await componentsRenderedDuring(async () => {
     globe.moveByHand({ center: { lat: 40, lon: 30 }, bearingDeg: 90, zoom: 3.2 });
     await wait(100);
   });
