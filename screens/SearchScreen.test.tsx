@@ -147,7 +147,8 @@ describe('the full search', () => {
     type('rue de rivoli');
     await submit();
     expect(screen.getByText(NO_PLACES)).toBeOnTheScreen();
-    expect(screen.getByText(/only in Alderton.*OSM_CONTACT/)).toBeOnTheScreen();
+    expect(screen.getByText(/streets only in Alderton\.$/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Running this server.*OSM_CONTACT/)).toBeOnTheScreen();
   });
 });
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { LocationBanner } from '@/components/location/LocationBanner';
 import { Button } from '@/components/ui/Button';
+import { Footnote } from '@/components/ui/Footnote';
 import { Notice } from '@/components/ui/Notice';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
@@ -11,6 +12,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import type { RegionInfo } from '@/core/api/replies';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useHealth } from '@/hooks/useHealth';
+import { useLiveRegion } from '@/hooks/useLiveRegion';
 import type { PlannedRoutes } from '@/hooks/usePlannedRoutes';
 import { type EndName, placeEnd, type Plan, standInOrigin } from '@/services/planner/plan';
 import { layout } from '@/style/theme';
@@ -65,7 +67,9 @@ export function PlanStatus({ plan, planned, onSearch, onUseMap }: Props) {
           />
         )}
         {planned.status !== 'loading' && (
-          <Hint text={`This is the line that you saved, without its steps. ${gap || ''}`.trim()} />
+          <Hint
+            text={`This is the line that you saved, without its steps. ${gap ? gap.reason : ''}`.trim()}
+          />
         )}
       </>
     );
@@ -107,7 +111,7 @@ export function PlanStatus({ plan, planned, onSearch, onUseMap }: Props) {
       camera.show({ ...center, kind: 'district' });
     };
     return (
-      <Message text={NO_ROUTES} hint={gap}>
+      <Message text={NO_ROUTES} hint={gap.reason} footnote={gap.remedy}>
         {standInButton ||
           regions.map((region) => (
             <Action key={region.id} label={`Try ${region.name}`} onPress={() => visit(region)} />
@@ -128,13 +132,15 @@ export function PlanStatus({ plan, planned, onSearch, onUseMap }: Props) {
 interface MessageProps {
   text: string;
   hint?: string;
+  footnote?: string;
   loading?: boolean;
   children?: ReactNode;
 }
 
-function Message({ text, hint, loading, children }: MessageProps) {
+function Message({ text, hint, footnote, loading, children }: MessageProps) {
+  const live = useLiveRegion(text, hint);
   return (
-    <View aria-live="polite" style={styles.message}>
+    <View {...live} style={styles.message}>
       <View style={[layout.row, styles.title]}>
         <Text variant="bodyMedium" style={layout.fill}>
           {text}
@@ -143,6 +149,7 @@ function Message({ text, hint, loading, children }: MessageProps) {
       </View>
       {!!hint && <Hint text={hint} />}
       {!!children && <View style={styles.actions}>{children}</View>}
+      {!!footnote && <Footnote style={styles.footnote}>{footnote}</Footnote>}
     </View>
   );
 }
@@ -163,6 +170,7 @@ const styles = StyleSheet.create({
   message: { gap: space.xs },
   title: { minHeight: 28 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s, marginTop: space.xs },
+  footnote: { marginTop: space.xs },
   action: { flexGrow: 1 },
   wide: { width: '100%' },
 });

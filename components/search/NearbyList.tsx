@@ -44,7 +44,8 @@ export function NearbyList({ search, heading, onRegion, ...actions }: Props) {
       {data && places.length === 0 && (
         <EmptyState
           text={NO_PLACES}
-          hint={uncovered ? `This area isn't covered. ${HOW_TO_COVER}` : undefined}
+          hint={uncovered ? "Nearby search doesn't cover this area." : undefined}
+          footnote={uncovered ? HOW_TO_COVER : undefined}
         >
           {uncovered &&
             health.regions.map((region) => (

@@ -60,7 +60,8 @@ it('offers a covered region when the map centre is not covered either', async ()
   await wait(4000);
   await openTab('Search');
   await tap('ATMs');
-  expect(screen.getByText(/This area isn't covered.*REGION_FILES/)).toBeOnTheScreen();
+  expect(screen.getByText(/doesn't cover this area/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Running this server.*REGION_FILES/)).toBeOnTheScreen();
 
   api.behaviour.empty = false;
   await tap('Look in Alderton');

@@ -15,7 +15,7 @@ import { useTextSearch } from '@/hooks/useTextSearch';
 import type { SearchCenter } from '@/services/selection/searchCenter';
 import { space } from '@/style/tokens';
 
-import { HOW_TO_COVER, NO_PLACES } from './emptyTexts';
+import { HOW_TO_COVER, NO_PLACES, regionNames } from './emptyTexts';
 import { ListHeading } from './ListHeading';
 import { isSamePlace, localMatches, placeOfRecent } from './localMatches';
 import { RecentRows, SavedRows } from './LocalRows';
@@ -30,10 +30,11 @@ interface Props extends PlaceActions {
   onCategory: (category: Category) => void;
 }
 
-function coverageHint({ regions, online }: Health): string | undefined {
+function coverageNotes({ regions, online }: Health) {
   if (online.search) return undefined;
-  const names = regions.map(({ name }) => name).join(' and ');
-  return names ? `Streets and addresses are known only in ${names}. ${HOW_TO_COVER}` : HOW_TO_COVER;
+  const known =
+    regions.length > 0 ? `, but streets only in ${regionNames(regions)}` : ', but no streets';
+  return { hint: `Search knows cities and landmarks everywhere${known}.`, footnote: HOW_TO_COVER };
 }
 
 /** What matches the typed text: on the device at once, and from the backend after a pause. */
@@ -86,7 +87,7 @@ export function TextResults({ query, submitted, center, onSubmit, onCategory, ..
       {places?.map((place) => (
         <PlaceRow key={place.placeRef} place={place} {...row} />
       ))}
-      {foundNothing && <EmptyState text={NO_PLACES} hint={health && coverageHint(health)} />}
+      {foundNothing && <EmptyState text={NO_PLACES} {...(health && coverageNotes(health))} />}
       {search.isError && !search.isFetching && <Offline onRetry={retry} />}
       {sendable && !submitted && (
         <ListRow icon="search" title={`Search for “${query}”`} onPress={() => onSubmit(query)} />
