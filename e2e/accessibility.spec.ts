@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 
 import { openAt } from './support/camera';
-import { drawer, resultRow, searchField } from './support/places';
+import { drawer, resultRow, searchField, travelMode } from './support/places';
 import { button, expect, MONTEVIDEO, openTab, test } from './support/test';
 
 test.use({ viewport: { width: 320, height: 568 }, contextOptions: { reducedMotion: 'reduce' } });
@@ -74,6 +74,8 @@ test('the map, search and the plain tabs are accessible with location denied', a
   await expect(button(page, 'Imperial, selected')).toBeVisible();
   await button(page, 'Settings').click();
   await audit(page, 'settings');
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('heading', { name: 'Tools' })).toBeVisible();
   await openTab(page, 'Saved');
   await audit(page, 'nothing saved');
 });
@@ -134,10 +136,10 @@ test('a trip is planned by keyboard alone, and Escape closes one thing at a time
 
   await tabTo(page, button(page, 'Route here'), 'Shift+Tab');
   await keyboard.press('Enter');
-  const walk = page.getByRole('radio', { name: 'Walk' });
+  const walk = travelMode(page, 'Walk');
   await tabTo(page, walk);
   await keyboard.press('Space');
-  await expect(walk).toBeChecked();
+  await expect(walk).toHaveAccessibleName('Walk, selected');
 
   await tabTo(page, button(page, 'Steps'));
   await keyboard.press('Enter');

@@ -3,7 +3,7 @@ import { measureLine, pointAt, bearingAt } from '@/core/route/line';
 import { decodePolyline } from '@/core/geo/polyline';
 
 import { cameraAtRest, openAt } from './support/camera';
-import { drawer, resultRow, searchField } from './support/places';
+import { drawer, resultRow, searchField, travelMode } from './support/places';
 import { button, expect, MONTEVIDEO, test } from './support/test';
 import { longPress } from './support/touch';
 
@@ -27,7 +27,7 @@ test('search for a place, route to it, follow the route and arrive', async ({ pa
   // A sample city's driving routes are only ever previewed, so this trip is a walk.
   await button(page, 'Route here').click();
   const reply = page.waitForResponse(/\/route\?.*mode=walk/);
-  await page.getByRole('radio', { name: 'Walk' }).click();
+  await travelMode(page, 'Walk').click();
   const routes = await (await reply).json();
   const [route] = routes.sort((a, b) => a.durationS - b.durationS);
   await expect(drawer(page, 'Route').getByRole('radio')).toHaveCount(routes.length);

@@ -4,7 +4,7 @@ import { distanceM } from '@/core/geo/point';
 import { decodePolyline } from '@/core/geo/polyline';
 
 import { cameraAtRest, pointOnScreen } from './support/camera';
-import { drawer, planRoute, resultRow, searchFor } from './support/places';
+import { drawer, planRoute, resultRow, searchFor, travelMode } from './support/places';
 import { button, expect, openTab, test } from './support/test';
 import { tap } from './support/touch';
 
@@ -56,13 +56,39 @@ test('on a small phone the choices, Save trip, Start and the route all show', as
   for (const control of [choices(page).last(), button(page, 'Save trip'), button(page, 'Start')]) {
     await expect(control).toBeInViewport({ ratio: 1 });
   }
-  const modes = await page.getByRole('radio', { name: 'Drive' }).boundingBox();
+  const modes = await travelMode(page, 'Drive').boundingBox();
   const sheet = await drawer(page, 'Route').boundingBox();
   for (const step of route.steps) {
     const [, y] = await pointOnScreen(page, step);
     expect(y).toBeGreaterThan(modes.y + modes.height);
     expect(y).toBeLessThan(sheet.y);
   }
+});
+
+test('on a small phone "Where from?" leaves the whole destination pin in view', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/');
+  await searchFor(page, 'Teatro Solís');
+  await button(page, 'Route here').click();
+  await expect(drawer(page, 'Route')).toContainText('Where from?');
+  await cameraAtRest(page);
+  const modes = await travelMode(page, 'Drive').boundingBox();
+  const pin = await button(page.frame('map'), 'Teatro Solís').boundingBox();
+  expect(pin.y).toBeGreaterThan(modes.y + modes.height);
+});
+
+test('on a desktop the credits and the zoom buttons keep their corners', async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await page.goto('/');
+  const credits = page.getByText(/^© OpenStreetMap/);
+  const { x, y } = await credits.boundingBox();
+  await openTab(page, 'Route');
+  await expect(drawer(page, 'Route')).toBeInViewport();
+  await cameraAtRest(page);
+  expect(await credits.boundingBox()).toMatchObject({ x, y });
+  await expect(button(page, 'Zoom in')).toBeInViewport();
 });
 
 test('a newcomer far from the samples gets a route in one tap, and its preview', async ({
@@ -77,7 +103,7 @@ test('a newcomer far from the samples gets a route in one tap, and its preview',
   await expect(drawer(page, 'Route')).toContainText("You're outside the covered area");
   await expect(button(page, 'Origin: Central Montevideo')).toBeVisible();
 
-  await page.getByRole('radio', { name: 'Transit' }).click();
+  await travelMode(page, 'Transit').click();
   await expect(drawer(page, 'Route')).toContainText('No routes found');
   await button(page, 'Walk instead').click();
   await button(page, 'Preview').click();

@@ -10,6 +10,7 @@ import { at, movesAlong, tripThrough } from '@/core/guidance/testing/trips';
 import { HOME } from '@/services/api/testing/fakePlacesApi';
 import { deviceLocation } from '@/testing/deviceLocation';
 import { openTab, press, renderApp, wait } from '@/testing/renderApp';
+import { rerenderedDuring } from '@/testing/rerenders';
 
 const PATH = '0,0 0,600 400,600';
 const trip = (options = {}, path = PATH) => tripThrough(path, { base: HOME, ...options });
@@ -37,7 +38,7 @@ test('check 9: Route, Walk and Start show the next step', async () => {
   const { services } = await renderApp();
   act(() => services.planner.routeTo(trip().destination));
   await openTab('Route');
-  await press('Walk', 'radio');
+  await press('Walk');
   await wait(100);
   expect(screen.getAllByText(/12 min/)).not.toHaveLength(0);
   await press('Start');
@@ -86,14 +87,12 @@ test.each([
 test('a fix re-renders only the banner and the trip bar, and leaves the line alone', async () => {
   const { services } = await startTrip();
   await go('0,0 0,50');
-  const propsNow = () => new Map(screen.UNSAFE_root.findAll(() => true).map((n) => [n, n.props]));
-  const [before, sceneBefore] = [propsNow(), services.scene.store.getState()];
-  await go('0,50 0,70');
+  const sceneBefore = services.scene.store.getState();
+  const rendered = await rerenderedDuring(() => go('0,50 0,70'));
 
   const panelOf = (node) =>
     node && (node.props.role === 'region' ? node.props['aria-label'] : panelOf(node.parent));
-  const rendered = [...propsNow()].filter(([node, props]) => before.get(node) !== props);
-  expect(new Set(rendered.map(([node]) => panelOf(node)))).toEqual(new Set(['Next turn', 'Trip']));
+  expect(new Set(rendered.map(panelOf))).toEqual(new Set(['Next turn', 'Trip']));
 
   const scene = services.scene.store.getState();
   const redrawn = Object.keys(scene).filter((part) => scene[part] !== sceneBefore[part]);

@@ -55,7 +55,7 @@ describe('the ends', () => {
   it('swaps them, and changes the mode', async () => {
     const { api } = await plan();
     await tap('Swap origin and destination');
-    await tap('Bicycle', 'radio');
+    await tap('Bicycle');
     expect(field('Destination: My location')).toBeOnTheScreen();
     expect(lastRequest(api)).toEqual({ from: MUSEUM, to: HOME, mode: 'bicycle' });
   });
@@ -200,7 +200,8 @@ describe('outside the covered area', () => {
     api.behaviour.empty = true;
     await tap(/^Origin/);
     await tap('My location');
-    expect(screen.getByText(/starting point is outside.*OSM_CONTACT/)).toBeOnTheScreen();
+    expect(screen.getByText(/starting point is outside.*Alderton/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Running this server.*OSM_CONTACT/)).toBeOnTheScreen();
   });
 });
 
@@ -281,7 +282,7 @@ describe('no route', () => {
   it('is an empty text for transit, even when offline', async () => {
     const { api, drawn } = await plan();
     api.behaviour.fail = true;
-    await tap('Transit', 'radio');
+    await tap('Transit');
     expect(screen.getByText(NO_ROUTES)).toBeOnTheScreen();
     expect(screen.queryByText("You're offline")).toBeNull();
     expect(drawn().routes).toEqual([]);

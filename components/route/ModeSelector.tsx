@@ -1,11 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { Segments } from '@/components/ui/Segments';
 import { TRAVEL_MODES, type TravelMode } from '@/core/model/route';
 import { useScreenRoom } from '@/hooks/useScreenRoom';
-import { colors, radius, size, space } from '@/style/tokens';
 
 import { MODE_LOOKS } from './modeLooks';
 
@@ -15,36 +10,15 @@ interface Props {
 }
 
 export function ModeSelector({ mode, onSelect }: Props) {
-  const roomy = !useScreenRoom().narrow;
+  const { narrow } = useScreenRoom();
   return (
-    <View role="radiogroup" aria-label="Travel mode" style={styles.modes}>
-      {TRAVEL_MODES.map((option) => {
-        const { label, icon } = MODE_LOOKS[option];
-        const on = option === mode;
-        const ink = on ? colors.onAccent : colors.text;
-        return (
-          <Touchable
-            key={option}
-            role="radio"
-            aria-label={label}
-            aria-checked={on}
-            onPress={() => onSelect(option)}
-            style={[styles.mode, roomy && styles.roomy, on && styles.selected]}
-          >
-            <Icon name={icon} size={size.rowIcon} color={ink} />
-            <Text variant={roomy ? 'smallMedium' : 'captionMedium'} color={ink} numberOfLines={1}>
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
+    <Segments
+      bare
+      label="Travel mode"
+      options={TRAVEL_MODES}
+      value={mode}
+      onChange={onSelect}
+      iconOf={narrow ? undefined : (option) => MODE_LOOKS[option].icon}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  modes: { flexDirection: 'row' },
-  mode: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
-  roomy: { flexDirection: 'row', gap: space.xs },
-  selected: { backgroundColor: colors.accent },
-});

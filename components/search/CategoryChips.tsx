@@ -1,12 +1,12 @@
 import { useRef } from 'react';
 import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
+import { Chip } from 'react-native-paper';
 
 import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { TONES } from '@/components/ui/tones';
-import { Touchable } from '@/components/ui/Touchable';
+import { MAX_FONT_SCALE } from '@/components/ui/Text';
 import { CATEGORIES, type Category } from '@/core/model/place';
 import { useScreenRoom } from '@/hooks/useScreenRoom';
+import { haptics } from '@/services/haptics';
 import { colors, radius, size, space } from '@/style/tokens';
 
 import { CATEGORY_LOOKS } from './placeLooks';
@@ -16,7 +16,6 @@ interface Props {
   onSelect: (category: Category) => void;
 }
 
-/** Not Paper's Chip, whose press animation makes a browser's console warn. */
 export function CategoryChips({ selected, onSelect }: Props) {
   const { short, wide } = useScreenRoom();
   const strip = useRef<ScrollView>(null);
@@ -28,18 +27,27 @@ export function CategoryChips({ selected, onSelect }: Props) {
         const { label, icon, color } = CATEGORY_LOOKS[category];
         const on = category === selected;
         return (
-          <Touchable
-            key={category}
-            onLayout={on ? bringIntoView : undefined}
-            aria-label={label}
-            onPress={() => onSelect(category)}
-            style={[styles.chip, TONES.outlined.ground, on && styles.selected]}
-          >
-            <Icon name={icon} size={size.rowIcon} color={on ? colors.onAccent : color} />
-            <Text variant="smallMedium" color={on ? colors.onAccent : colors.text}>
+          // On iOS a chip reports its place within its own shadow, not within the strip.
+          <View key={category} onLayout={on ? bringIntoView : undefined}>
+            <Chip
+              mode="outlined"
+              selected={on}
+              selectedColor={on ? colors.onAccent : colors.text}
+              icon={() => (
+                <Icon name={icon} size={size.rowIcon} color={on ? colors.onAccent : color} />
+              )}
+              accessibilityLabel={label}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              onPress={() => {
+                haptics.tap();
+                onSelect(category);
+              }}
+              style={[styles.chip, on && styles.selected]}
+              textStyle={styles.label}
+            >
               {label}
-            </Text>
-          </Touchable>
+            </Chip>
+          </View>
         );
       })}
     </View>
@@ -66,12 +74,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.l,
     paddingBottom: space.m,
   },
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: space.m,
-    borderRadius: radius.round,
-  },
+  chip: { borderRadius: radius.round, borderColor: colors.divider },
+  // Paper's chips are too low for a thumb.
+  label: { marginVertical: space.m, marginLeft: 6, marginRight: space.m },
   selected: { backgroundColor: colors.accent, borderColor: colors.accent },
 });

@@ -1,13 +1,15 @@
 import type { Ref } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
+import { TextInput } from 'react-native-paper';
 
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { typography } from '@/style/theme';
+import { MAX_FONT_SCALE } from '@/components/ui/Text';
+import { layout, typography } from '@/style/theme';
 import { colors, radius, size, space } from '@/style/tokens';
 
 interface Props {
-  ref: Ref<TextInput>;
+  ref: Ref<NativeTextInput>;
   label: string;
   text: string;
   autoFocus: boolean;
@@ -17,6 +19,7 @@ interface Props {
   onBack?: () => void;
 }
 
+/** Not Paper's Searchbar, whose own buttons are too small and take the focus while hidden. */
 export function SearchField(props: Props) {
   const { ref, label, text, autoFocus, onChange, onSubmit, onClear, onBack } = props;
   const button = { tone: 'plain', color: colors.textSecondary } as const;
@@ -29,6 +32,7 @@ export function SearchField(props: Props) {
       )}
       <TextInput
         ref={ref}
+        mode="outlined"
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.textSecondary}
@@ -41,8 +45,10 @@ export function SearchField(props: Props) {
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
-        maxFontSizeMultiplier={1.6}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        outlineStyle={layout.hidden}
         style={styles.input}
+        contentStyle={styles.text}
       />
       {text !== '' && <IconButton {...button} icon="close" label="Clear" onPress={onClear} />}
     </View>
@@ -60,15 +66,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.field,
   },
   icon: { marginHorizontal: space.m },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: size.bar,
-    fontFamily: typography.body.fontFamily,
-    fontSize: typography.body.fontSize,
-    color: colors.text,
-    // The caret shows the focus; the browser's square ring would cut across the pill.
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
+  input: { flex: 1, height: size.bar },
+  text: { fontFamily: typography.body.fontFamily, paddingLeft: 0, paddingRight: space.m },
 });

@@ -110,12 +110,13 @@ export function SearchPanel(props: Props) {
     onRoute: onRoute && remembering<NamedPlace>(onRoute),
   };
 
+  // The chips share a key, so that the one just pressed keeps the keyboard's focus.
   function results() {
     if (search.type === 'nearby') {
       const { category } = search;
       return (
         <>
-          <CategoryChips selected={category} onSelect={searchNearby} />
+          <CategoryChips key="chips" selected={category} onSelect={searchNearby} />
           <NearbyResults key={nearbyRuns} {...{ category, onShowOnMap }} {...actions} />
         </>
       );
@@ -124,7 +125,7 @@ export function SearchPanel(props: Props) {
       return (
         <>
           {shortcuts}
-          <CategoryChips onSelect={searchNearby} />
+          <CategoryChips key="chips" onSelect={searchNearby} />
           <History onSubmit={submit} {...actions} />
         </>
       );

@@ -1,8 +1,7 @@
+import { Segments } from '@/components/ui/Segments';
 import { useServices } from '@/contexts/ServicesContext';
 import { UNITS } from '@/core/model/settings';
 import { useUnits } from '@/hooks/useUnits';
-
-import { Segments } from './Segments';
 
 export function UnitsSwitch() {
   const { settings } = useServices().storage;

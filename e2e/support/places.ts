@@ -6,6 +6,9 @@ export const searchField = (page) =>
 
 export const drawer = (page, name) => page.getByRole('region', { name, exact: true });
 
+export const travelMode = (page, name) =>
+  page.getByRole('group', { name: 'Travel mode' }).getByRole('button', { name });
+
 /** The first row whose name starts with `name`. */
 export const resultRow = (page, name) =>
   page.getByRole('button', { name: new RegExp(`^${name}`) }).first();
@@ -31,7 +34,7 @@ async function chooseEnd(page, end, place) {
 /** Leaves the Route tab showing its choices. Without `from`, the trip starts from My location. */
 export async function planRoute(page, { from, to, mode = 'Drive' }) {
   await openTab(page, 'Route');
-  await page.getByRole('radio', { name: mode, exact: true }).click();
+  await travelMode(page, mode).click();
   if (from) await chooseEnd(page, 'Origin', from);
   await chooseEnd(page, 'Destination', to);
   await expect(button(page, 'Start')).toBeVisible();
