@@ -9,6 +9,7 @@ import { AppearanceButtons } from '@/components/map/AppearanceButtons';
 import { CoverageNotice } from '@/components/map/builtin/CoverageNotice';
 import { CentreMark } from '@/components/map/CentreMark';
 import { CompassChip } from '@/components/map/CompassChip';
+import { CornerZoom } from '@/components/map/CornerZoom';
 import { GlobeButton } from '@/components/map/GlobeButton';
 import { LayerMenu } from '@/components/map/LayerMenu';
 import { MyLocationButton } from '@/components/map/MyLocationButton';
@@ -77,11 +78,6 @@ export function MapScreen() {
               />
             </View>
           )}
-          {zoomBesideSheet && (
-            <View style={styles.corner}>
-              <ZoomButtons />
-            </View>
-          )}
           <View style={[styles.column, styles.bottom, { bottom: sheetPx + size.credits }]}>
             <View style={styles.row}>
               <View style={styles.offers}>
@@ -100,6 +96,7 @@ export function MapScreen() {
           </View>
         </View>
       </View>
+      {zoomBesideSheet && <CornerZoom />}
       <PlaceOverlay />
     </>
   );
@@ -119,6 +116,5 @@ const styles = StyleSheet.create({
   menu: { flex: 1, alignItems: 'flex-end', pointerEvents: 'box-none' },
   offers: { flexShrink: 1, gap: space.s, maxWidth: size.panelWidth, pointerEvents: 'box-none' },
   bottom: { position: 'absolute', left: 0, right: 0 },
-  corner: { position: 'absolute', right: 0, bottom: size.credits },
   bottomRow: { alignItems: 'center' },
 });

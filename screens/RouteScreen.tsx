@@ -2,6 +2,7 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
+import { CornerZoom } from '@/components/map/CornerZoom';
 import { EndPicker } from '@/components/route/EndPicker';
 import { EndSearch } from '@/components/route/EndSearch';
 import { PlanOnMap } from '@/components/route/PlanOnMap';
@@ -13,14 +14,17 @@ import { StepsDrawer } from '@/components/route/StepsDrawer';
 import { TripActions } from '@/components/route/TripActions';
 import { Drawer } from '@/components/ui/Drawer';
 import { useServices } from '@/contexts/ServicesContext';
-import type { LatLon } from '@/core/geo/point';
+import { addWorldOffset, worldSizePx } from '@/core/camera/projection';
+import { distanceM, type LatLon } from '@/core/geo/point';
 import { useMapTap } from '@/hooks/useMapScene';
 import { useNamedPlan } from '@/hooks/useNamedPlan';
 import { usePlannedRoutes } from '@/hooks/usePlannedRoutes';
+import { useScreenRoom } from '@/hooks/useScreenRoom';
 import { type EndName, isComplete, type RouteEnd } from '@/services/planner/plan';
 import { layout } from '@/style/theme';
 
 const DRAWER_SHARE = 0.55;
+const BESIDE_PX = 64;
 
 type Panel =
   | { type: 'choices' | 'steps' }
@@ -31,12 +35,21 @@ export function RouteScreen() {
   const { planner, camera } = useServices();
   const plan = useNamedPlan();
   const planned = usePlannedRoutes(plan);
+  const { wide } = useScreenRoom();
   const [panel, setPanel] = useState<Panel>({ type: 'choices' });
   useEffect(() => planner.refresh(), [planner]);
 
   const back = () => setPanel({ type: 'choices' });
   const search = (name: EndName) => setPanel({ type: 'search', name });
-  const pickOnMap = (name: EndName, point = plan[name]?.point ?? camera.view.getState().center) =>
+  /** The map's centre, or beside it when the other end's pin stands there. */
+  function freeSpot(): LatLon {
+    const { center, zoom } = camera.view.getState();
+    const taken = [plan.origin, plan.destination].some(
+      (end) => end?.point && distanceM(end.point, center) < 1,
+    );
+    return taken ? addWorldOffset(center, { x: -BESIDE_PX / worldSizePx(zoom), y: 0 }) : center;
+  }
+  const pickOnMap = (name: EndName, point = plan[name]?.point ?? freeSpot()) =>
     setPanel({ type: 'map', name, point });
   const choose = (name: EndName) => (end: RouteEnd) => {
     planner.setEnd(name, end);
@@ -61,13 +74,16 @@ export function RouteScreen() {
   if (panel.type === 'map') {
     const { name, point } = panel;
     return (
-      <EndPicker
-        plan={plan}
-        name={name}
-        firstPoint={point}
-        onChoose={choose(name)}
-        onCancel={back}
-      />
+      <>
+        {wide && <CornerZoom />}
+        <EndPicker
+          plan={plan}
+          name={name}
+          firstPoint={point}
+          onChoose={choose(name)}
+          onCancel={back}
+        />
+      </>
     );
   }
 
@@ -75,6 +91,7 @@ export function RouteScreen() {
   const showingSteps = panel.type === 'steps' && ready;
   return (
     <View style={layout.overlay}>
+      {wide && <CornerZoom />}
       <PlanOnMap plan={plan} planned={planned} showingSteps={!!showingSteps} />
       {showingSteps ? (
         <StepsDrawer {...showingSteps} onClose={back} />

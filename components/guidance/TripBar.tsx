@@ -4,11 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
+import { ROW_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useServices } from '@/contexts/ServicesContext';
 import { formatDuration } from '@/core/format/measures';
 import { countdown } from '@/core/guidance/wording';
 import { useMapCover } from '@/hooks/useMapCover';
+import { useScreenRoom } from '@/hooks/useScreenRoom';
 import { useTrip } from '@/hooks/useTrip';
 import { useUnits } from '@/hooks/useUnits';
 import { layout } from '@/style/theme';
@@ -60,7 +61,12 @@ function Figures() {
       <Text variant="headline" numberOfLines={1} adjustsFontSizeToFit>
         {left.time}
       </Text>
-      <Text variant="small" color={colors.textSecondary} numberOfLines={2}>
+      <Text
+        variant="small"
+        color={colors.textSecondary}
+        numberOfLines={2}
+        maxFontSizeMultiplier={ROW_FONT_SCALE}
+      >
         {left.distance} · Arrive {clockTime(nowMs + left.inMs)}
       </Text>
     </View>
@@ -71,6 +77,7 @@ function Figures() {
 export function TripBar({ onShowSteps }: { onShowSteps: () => void }) {
   const { guidance } = useServices();
   const { bottom } = useSafeAreaInsets();
+  const { cramped } = useScreenRoom();
   const setCover = useMapCover('bottom');
   return (
     <View
@@ -84,7 +91,13 @@ export function TripBar({ onShowSteps }: { onShowSteps: () => void }) {
       <View style={styles.row}>
         <Figures />
         <IconButton tone="tinted" icon="list" label="Steps" onPress={onShowSteps} />
-        <Button pill tone="danger" icon="close" label="Stop" onPress={() => guidance.stop()} />
+        <Button
+          pill
+          tone="danger"
+          icon={cramped ? undefined : 'close'}
+          label="Stop"
+          onPress={() => guidance.stop()}
+        />
       </View>
     </View>
   );

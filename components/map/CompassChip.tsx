@@ -9,7 +9,7 @@ import { colors, radius, size } from '@/style/tokens';
 
 // One element, so that a turning map re-renders the view around it and not the drawing.
 const NEEDLE = (
-  <Svg width={12} height={28} viewBox="0 0 12 28">
+  <Svg aria-hidden width={12} height={28} viewBox="0 0 12 28">
     <Path d="M6 0l5.5 14H.5z" fill={colors.danger} />
     <Path d="M6 28l5.5-14H.5z" fill={colors.textSecondary} />
   </Svg>

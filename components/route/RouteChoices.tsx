@@ -2,6 +2,7 @@ import minBy from 'lodash/minBy';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatDistance, formatDuration } from '@/core/format/measures';
@@ -34,8 +35,11 @@ function describe(route: Route, routes: readonly Route[]): string {
 /** The choices as rows, or side by side where rows would leave no map to see. */
 export function RouteChoices({ routes, chosen, onChoose, onSteps }: Props) {
   const units = useUnits();
-  const sideBySide = useScreenRoom().short && routes.length > 1;
-  const steps = (
+  const { short, cramped } = useScreenRoom();
+  const sideBySide = short && routes.length > 1;
+  const steps = cramped ? (
+    <IconButton tone="plain" icon="list" label="Steps" onPress={onSteps} />
+  ) : (
     <Button tone="plain" icon="list" label="Steps" onPress={onSteps} style={styles.steps} />
   );
   const via = (route: Route) => (

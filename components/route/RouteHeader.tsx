@@ -22,7 +22,8 @@ export function RouteHeader({ plan, onEdit }: { plan: Plan; onEdit: (name: EndNa
   return (
     <View
       style={[layout.panel, styles.card, { paddingTop: top + space.s }]}
-      onLayout={(event) => setCover(Math.round(event.nativeEvent.layout.height))}
+      // A little more than its height, since a pin stands above its point.
+      onLayout={(event) => setCover(Math.round(event.nativeEvent.layout.height) + space.m)}
     >
       <View style={layout.row}>
         <View style={styles.fields}>
