@@ -51,3 +51,16 @@ it('starts facing the heading, and asks once more without it when no road does',
   expect((await route('mode=drive&heading=89.6')).body).toHaveLength(1);
   expect(car.requests.map(({ url }) => url.searchParams.get('bearings'))).toEqual(['90,45;', null]);
 });
+
+it('starts from the nearest road, not from a far one that has the heading', async () => {
+  const { car, route } = await start();
+  const fromFarRoad = {
+    ...osrmReply(movePoint(FAR_TOWN, 90, 900), TWO_KM_NORTH),
+    waypoints: [{ distance: 900 }, { distance: 3 }],
+  };
+  car.behave((asked) =>
+    asked.target.includes('bearings') ? { body: fromFarRoad } : car.normal(asked),
+  );
+  const { body } = await route('mode=drive&heading=90');
+  expect(decodePolyline(body[0].polyline)[0]).toEqual(FAR_TOWN);
+});

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { RouteRequest } from '@/core/api/requests';
 import type { LatLon } from '@/core/geo/point';
 import { MAX_ROUTES, type Route, type RoutedMode } from '@/core/model/route';
-import { HEADING_TOLERANCE_DEG, preferringHeading } from '@/server/routes/heading';
+import { HEADING_REACH_M, HEADING_TOLERANCE_DEG, preferringHeading } from '@/server/routes/heading';
 import { routesFromOsrm } from '@/server/routes/osrmReply';
 import type { Router } from '@/server/sources';
 
@@ -21,10 +21,13 @@ const snapsSchema = z.object({
   waypoints: z.array(z.object({ distance: z.number().default(0) })).default([]),
 });
 
-function readRoutes(body: unknown): Route[] {
+/** A heading makes OSRM start from the nearest road that goes that way, however far off. */
+function readRoutes(body: unknown, headingDeg?: number): Route[] {
   const routes = routesFromOsrm(body, 5);
-  const { waypoints } = snapsSchema.parse(body);
-  return waypoints.some(({ distance }) => distance > SNAP_RADIUS_M) ? [] : routes;
+  const [start, end] = snapsSchema.parse(body).waypoints;
+  const startReachM = headingDeg === undefined ? SNAP_RADIUS_M : HEADING_REACH_M;
+  const isTooFar = (start?.distance ?? 0) > startReachM || (end?.distance ?? 0) > SNAP_RADIUS_M;
+  return isTooFar ? [] : routes;
 }
 
 const lonLat = ({ lat, lon }: LatLon) => `${lon.toFixed(6)},${lat.toFixed(6)}`;
@@ -50,10 +53,11 @@ export function createOsrm({ upstream, baseUrl, deadlineMs }: Connection): Route
     routes: (request, caller) =>
       preferringHeading(request.headingDeg, (headingDeg) => {
         const url = baseUrl + pathOf({ ...request, headingDeg });
-        return lookups.get(url, caller, async (signal) =>
+        return lookups.get(url, caller, async (signal) => {
+          const reply = await upstream.send({ url, signal });
           // "No route" arrives as HTTP 400.
-          upstream.readJson(await upstream.send({ url, signal }), readRoutes, [200, 400]),
-        );
+          return upstream.readJson(reply, (body) => readRoutes(body, headingDeg), [200, 400]);
+        });
       }),
   };
 }

@@ -25,6 +25,19 @@ async function routerOf(roundaboutSide, origin?) {
   const circle = roundaboutSide === 'left' ? clockwise : clockwise.reverse();
   town.way(circle, { ...road, junction: 'roundabout' });
   for (const arm of [0, 2, 4, 6]) town.way([onRing(arm, 20), onRing(arm, 200)], road);
+  // East of the town, a dual carriageway with a slip road beside it and a bridge over it.
+  const oneWay = (name, ...line) => town.way(line, { highway: 'primary', oneway: 'yes', name });
+  oneWay('Eastbound', [800, 400], [820, 390], [1800, 390], [1800, 410]);
+  oneWay('Westbound', [1800, 410], [820, 410], [800, 400]);
+  oneWay('Slip Road', [800, 200], [820, 365], [1600, 365], [800, 0]);
+  town.way(
+    [
+      [1200, 380],
+      [1200, 500],
+      [800, 600],
+    ],
+    { ...road, bridge: 'yes', name: 'Bridge' },
+  );
   const folder = scratch();
   mkdirSync(folder);
   const extract = town.write(scratch());
@@ -95,6 +108,15 @@ test('a route whose client has gone is dropped from the queue, and frees no busy
   test('a route sets out the way the traveller is moving', async () => {
     expect(await lengthM([350, 400], [250, 400], 'drive', 270)).toBeCloseTo(100, -1);
     expect(await lengthM([350, 400], [250, 400], 'drive', 90)).toBeGreaterThan(150);
+  });
+
+  test.each([
+    ['nearer to the other carriageway', [1400, 404]],
+    ['under a bridge', [1201, 385]],
+    ['beside a road that would be shorter', [1400, 388]],
+  ])('a car %s starts on the road that it is on', async (_, from) => {
+    const [{ steps }] = await route(from, [700, 0], 'drive', 90);
+    expect(steps[0].street).toBe('Eastbound');
   });
 
   test('a heading that rounds to 360 is north', async () => {

@@ -5,7 +5,7 @@ import type { RouteRequest } from '@/core/api/requests';
 import { pointOf } from '@/core/geo/point';
 import { MAX_ROUTES, type Route, type RoutedMode } from '@/core/model/route';
 import { abandoned } from '@/server/failure';
-import { HEADING_TOLERANCE_DEG, preferringHeading } from '@/server/routes/heading';
+import { HEADING_REACH_M, HEADING_TOLERANCE_DEG, preferringHeading } from '@/server/routes/heading';
 import { routesFromOsrm } from '@/server/routes/osrmReply';
 import type { Region } from '@/server/sources';
 
@@ -32,6 +32,8 @@ export function openRouter({ Actor }: Engine, graphFolder: string): Region['rout
     const facing = headingDeg !== undefined && {
       heading: headingDeg,
       heading_tolerance: HEADING_TOLERANCE_DEG,
+      // Without it, only the nearest road is looked at: perhaps the other carriageway.
+      radius: HEADING_REACH_M,
     };
     const query = {
       locations: [
