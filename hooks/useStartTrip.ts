@@ -2,8 +2,8 @@ import { useServices } from '@/contexts/ServicesContext';
 import { coversRoute } from '@/core/api/coverage';
 import { formatDistance } from '@/core/format/measures';
 import { distanceM, type LatLon } from '@/core/geo/point';
+import type { Trip } from '@/core/guidance/state';
 import { lineOf } from '@/core/route/line';
-import type { Trip } from '@/services/guidance/types';
 import { isSameTrip, MY_LOCATION } from '@/services/planner/plan';
 
 import { useHealth } from './useHealth';

@@ -1,6 +1,5 @@
+import type { Trip } from '@/core/guidance/state';
 import type { TripDraft } from '@/services/storage/types';
-
-import type { Trip } from './types';
 
 /** A trip as it would be saved, with a name to offer. */
 export const tripDraft = ({ origin, destination, mode, route }: Trip): TripDraft => ({

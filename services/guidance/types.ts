@@ -1,8 +1,6 @@
 import type { GuidanceState, Trip } from '@/core/guidance/state';
 import type { Store } from '@/services/store';
 
-export type { Trip };
-
 interface Preview {
   /** A whole multiple of real time. */
   speed: number;
