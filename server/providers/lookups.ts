@@ -12,7 +12,7 @@ import type { Caller } from '@/server/sources';
 /** Measured as the length of the answers' JSON. */
 const MAX_CACHE_SIZE = 4_000_000;
 
-export interface LookupOptions {
+interface LookupOptions {
   deadlineMs: number;
   /** How long answers are kept; not at all when left out. */
   keepMs?: number;

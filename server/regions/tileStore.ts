@@ -10,7 +10,7 @@ import { Block, type TileFeature, type Zooms } from './tiles/block';
 import { mergeTiles } from './tiles/encode';
 import { spread } from './tiles/spread';
 
-export interface TileWriter {
+interface TileWriter {
   add(feature: TileFeature): void;
   finish(): void;
 }

@@ -23,7 +23,7 @@ export interface Reply {
   body: unknown;
 }
 
-export type Behaviour = (asked: Asked) => Reply | Promise<Reply>;
+type Behaviour = (asked: Asked) => Reply | Promise<Reply>;
 
 export const hang: Behaviour = () => new Promise(() => undefined);
 
@@ -78,5 +78,3 @@ export async function startStandIn(normal: Behaviour, port = 0) {
     },
   };
 }
-
-export type StandIn = Awaited<ReturnType<typeof startStandIn>>;

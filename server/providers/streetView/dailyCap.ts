@@ -8,7 +8,7 @@ import { Failure } from '@/server/failure';
 
 const DAY_MS = 86_400_000;
 
-export interface DailyCap {
+interface DailyCap {
   failIfSpent(): void;
   /**
    * Counts an image before it is asked for, so that parallel requests can't pass the cap. The result

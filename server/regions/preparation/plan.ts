@@ -42,7 +42,7 @@ export interface RegionPlan {
   routes?: Step;
 }
 
-export interface Plan {
+interface Plan {
   /** The folder that holds every step's folder. */
   root: string;
   worldPlaces: Step;
