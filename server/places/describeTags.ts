@@ -5,12 +5,12 @@ import { addressLine, streetLine } from './addressLine';
 import { categoriesOf } from './categoryTags';
 import type { Tags } from './osmFeature';
 
-export type PlaceDescription = Pick<
+type PlaceDescription = Pick<
   PlaceResult,
   'name' | 'address' | 'kind' | 'category' | 'hours' | 'phone' | 'website'
 >;
 
-export interface DescribeOptions {
+interface DescribeOptions {
   /** The category that was asked for, since a place can be in several. */
   category?: Category;
   /** What is known of the surroundings, used where the tags don't say. */

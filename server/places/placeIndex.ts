@@ -10,7 +10,7 @@ import { openReadOnly } from './store/database';
 import { createTextReader } from './store/textReader';
 import { createTownFinder } from './world/nearestTown';
 
-export interface PlaceIndexFiles {
+interface PlaceIndexFiles {
   worldFile: string;
   regions: readonly { id: string; file: string; bounds: Bounds }[];
 }

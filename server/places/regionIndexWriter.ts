@@ -17,7 +17,7 @@ import { createDatabase, jsonRows } from './store/database';
 import { createTextWriter } from './store/textWriter';
 import { countryWords, readCountries } from './world/countries';
 
-export interface RegionIndexWriter {
+interface RegionIndexWriter {
   add(feature: OsmFeature): void;
   finish(): void;
 }
@@ -28,7 +28,7 @@ interface Spot extends Footprint {
 }
 
 /** A place with no address of its own is said to be on a street this close. */
-const STREET_REACH_M = 100;
+const OWN_STREET_REACH_M = 100;
 /** Their values say what a place is, so "Hermitage hotel" finds the Hermitage. */
 const TYPE_KEYS = [
   'amenity',
@@ -73,7 +73,7 @@ export function createRegionIndexWriter(file: string): RegionIndexWriter {
     const { placeRef, tags, bounds, lat, lon } = spot;
     const locality = localities.at(spot);
     const isOnStreet = ['poi', 'landmark'].includes(kindOf(tags));
-    const street = isOnStreet ? spatial.streetNear(spot, STREET_REACH_M)?.name : undefined;
+    const street = isOnStreet ? spatial.streetNear(spot, OWN_STREET_REACH_M)?.name : undefined;
     const describe = (category?: Category): PlaceResult => {
       const description = describeTags(tags, {
         category,

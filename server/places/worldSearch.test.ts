@@ -32,6 +32,7 @@ test.each([
   ['paris tx', 'Paris, Texas, United States'],
   ['texas paris', 'Paris, Texas, United States'],
   ['Paris, Tenn', 'Paris, Tennessee, United States'],
+  ['Versailles, India', 'Versailles, Indiana, United States'],
   ['Springfield, Illinois, USA', 'Springfield, Illinois, United States'],
   ['75001 Paris', 'Paris, Île-de-France, France'],
   ['München, Deutschland', 'Munich, Bavaria, Germany'],

@@ -3,7 +3,7 @@ import Flatbush from 'flatbush';
 import type { Bounds } from '@/core/geo/bounds';
 import type { LatLon } from '@/core/geo/point';
 
-export interface BoxIndex<Box> {
+interface BoxIndex<Box> {
   /** The boxes that may hold the point, in the order given. */
   at(point: LatLon): Box[];
   /** The nearest boxes, measured in degrees. */

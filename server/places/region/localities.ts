@@ -17,7 +17,7 @@ import { indexBoxes } from './boxIndex';
 import { contextWords } from './names';
 import { footprintOf, isInside } from './shape';
 
-export interface Locality {
+interface Locality {
   town?: string;
   district?: string;
   /** Every name of the surroundings that someone might add to a query. */

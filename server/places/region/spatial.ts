@@ -144,5 +144,3 @@ export function createSpatialReader(db: Database) {
     },
   };
 }
-
-export type SpatialReader = ReturnType<typeof createSpatialReader>;

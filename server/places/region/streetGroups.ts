@@ -11,7 +11,7 @@ const STREET_GAP_M = 800;
 /** The index measures in degrees, so its nearest few are measured again in metres. */
 const CANDIDATES = 8;
 
-export interface Group<Part> {
+interface Group<Part> {
   bounds: Bounds;
   parts: Part[];
 }

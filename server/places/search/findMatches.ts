@@ -12,11 +12,12 @@ import {
 } from '@/server/places/store/format';
 import { ROW_LIMIT, type TextReader } from '@/server/places/store/textReader';
 
+import { anyTerm, anyToken } from './clauses';
 import { LINKING_WORDS } from './commonWords';
 import { COST, type Costs, nearness } from './costs';
 import { matchName } from './matchName';
 import type { Reading } from './readings';
-import { anyTerm, anyToken, type Term } from './terms';
+import type { Term } from './terms';
 
 export interface HouseMatch {
   place: PlaceResult;
@@ -47,7 +48,8 @@ export interface Ranking {
   typing?: boolean;
 }
 
-export interface Lookup extends Reading {
+interface Lookup {
+  reading: Reading;
   /** The terms for each word. */
   query: readonly Term[][];
   /** Less important names are not read. */
@@ -60,18 +62,23 @@ const reaches = (bounds: Bounds, point: LatLon, withinDeg: number) =>
   gapM(bounds, boundsAround(point, 0)) <= withinDeg * METRES_PER_DEGREE;
 
 /** The best-known matches and, if they may have crowded others out, the whole and the near ones. */
-function readNames(source: Source, { words, query, minWeight }: Lookup, near?: LatLon): NameRow[] {
+function readNames(
+  source: Source,
+  { reading, query, minWeight }: Lookup,
+  near?: LatLon,
+): NameRow[] {
+  const { words } = reading;
   const read = (expression: string) => source.names(expression, minWeight);
   // FTS5 is slow to step through the commonest words, and `matchName` checks them anyway.
   const telling = query.filter(
     (_, index) => index === words.length - 1 || !LINKING_WORDS.has(words[index]!),
   );
-  const clauses = (telling.length > 1 ? telling : query).map(anyTerm);
+  const clauses = (telling.length > 1 ? telling : query).map((terms) => anyTerm(source, terms));
   const hasContext = query.map((terms) => terms.some(({ field }) => field === 'context'));
   if (!hasContext.includes(false)) {
     const nameTerms = query.flatMap((terms) => terms.filter(({ field }) => field === 'name'));
     if (nameTerms.length === 0) return [];
-    clauses.push(anyTerm(nameTerms));
+    clauses.push(anyTerm(source, nameTerms));
   }
   const expression = [...new Set(clauses)].join(' AND ');
   const rows = read(expression);
@@ -97,7 +104,8 @@ function readNames(source: Source, { words, query, minWeight }: Lookup, near?: L
 const nearnessOf = (point: LatLon, near?: LatLon) => (near ? nearness(distanceM(near, point)) : 0);
 
 export function findMatches(source: Source, lookup: Lookup, { costs, near }: Ranking): Match[] {
-  const { query, cost, house: numberWords } = lookup;
+  const { query, reading } = lookup;
+  const { cost, house: numberWords } = reading;
   const matches: Match[] = [];
   for (const row of readNames(source, lookup, near)) {
     const [placeId, weight, lat, lon, foldedName, isMainName, streetId] = row;

@@ -3,7 +3,7 @@ import { LINKING_WORDS, TYPE_WORDS } from './commonWords';
 import { COST, type Costs } from './costs';
 import type { Term } from './terms';
 
-export interface NameMatch {
+interface NameMatch {
   cost: number;
   /** Every word of the name was typed in full, without a slip. */
   isExact: boolean;

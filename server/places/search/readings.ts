@@ -62,7 +62,7 @@ export function houseReadings({ words, openEnded, cost }: Reading): Reading[] {
 export function rewordings(
   { words, openEnded }: Reading,
   vocabulary: Vocabulary,
-  typing = false,
+  { typing, hasMatch }: { typing?: boolean; hasMatch: boolean },
 ): Reading[] {
   const respaced: { words: string[]; weight: number }[] = [];
   const offer = (start: number, count: number, parts: string[]) => {
@@ -78,10 +78,11 @@ export function rewordings(
     if (next) offer(index, 2, [word + next]);
     // "Landstr. 5": German joins the abbreviation to the name.
     if (word.endsWith('str')) offer(index, 1, [`${word}asse`]);
-    // "Tilbur" is on its way to Tilburg, and is not "til bur".
-    const isUnderWay =
-      typing && !next && !vocabulary.weightOf(word) && vocabulary.bestWeightFrom(word) > 0;
-    if (isNumber(word) || isUnderWay) return;
+    // "Alto", once found, is not "al to"; and "Tilbur" is on its way to Tilburg, not "til bur".
+    const isOneWord = vocabulary.weightOf(word)
+      ? hasMatch
+      : typing && !next && vocabulary.bestWeightFrom(word) > 0;
+    if (isNumber(word) || isOneWord) return;
     for (let cut = MIN_PART_LETTERS; cut <= word.length - MIN_PART_LETTERS; cut++) {
       offer(index, 1, [word.slice(0, cut), word.slice(cut)]);
     }

@@ -17,6 +17,8 @@ const MAX_WORDS = 16;
 const MAX_SCORE_GAP = 5;
 /** A lenient match is a guess, and is looked for only if it could nearly equal the best so far. */
 const MAX_GUESS_GAP = { oneWord: 2, severalWords: 1 };
+/** Once several words match, a guess must be near or well known: a sizeable town, less a typo. */
+const MIN_GUESS_SCORE = TOWN_WEIGHT - TYPING_COSTS.typo;
 
 /** However obscure, the place whose exact name was typed is listed by this position. */
 const EXACT_MATCH_RANK = 2;
@@ -42,6 +44,13 @@ function isWorthTrying(
   if (best.isExact && words.length > 1 && typos > 0) return false;
   if (typos === 2) return best.score < TOWN_WEIGHT - typoCost(typos, costs);
   return best.score < TOP_WEIGHT - (typos ? costs.typo : 2 * COST.context);
+}
+
+/** The score that a pass's matches must be able to reach. */
+function scoreToRival(best: Match | undefined, { typos }: Leniency, words: readonly string[]) {
+  if (!best) return -Infinity;
+  if (words.length === 1) return best.score - MAX_GUESS_GAP.oneWord;
+  return Math.max(best.score - MAX_GUESS_GAP.severalWords, typos ? MIN_GUESS_SCORE : -Infinity);
 }
 
 /** Reads the best matches' places, leaving out further names, stretches and copies of each. */
@@ -85,12 +94,10 @@ export function searchPlaces(
   const plain: Reading = { words, openEnded: true, cost: 0 };
   const ranking: Ranking = { costs: typing ? TYPING_COSTS : SUBMITTED_COSTS, near, typing };
 
-  const guessGap = MAX_GUESS_GAP[words.length === 1 ? 'oneWord' : 'severalWords'];
-
   const matches: Match[] = [];
   for (const pass of PASSES) {
     if (!isWorthTrying(pass, words, matches[0], ranking)) continue;
-    const minScore = (matches[0]?.score ?? -Infinity) - guessGap;
+    const minScore = scoreToRival(matches[0], pass, words);
     for (const source of sources)
       matches.push(...searchSource(source, plain, pass, ranking, minScore));
     matches.sort((a, b) => b.score - a.score);

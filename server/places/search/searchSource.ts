@@ -76,7 +76,13 @@ export function searchSource(
   const floor = minScore - bestNearness(source, ranking.near);
   const texts =
     pass.typos === 1
-      ? [plain, ...rewordings(plain, source.vocabularies.name, ranking.typing)]
+      ? [
+          plain,
+          ...rewordings(plain, source.vocabularies.name, {
+            typing: ranking.typing,
+            hasMatch: minScore > -Infinity,
+          }),
+        ]
       : [plain];
   const readings = source.house
     ? [...texts, ...texts.flatMap(houseReadings)].slice(0, MAX_READINGS)
@@ -95,7 +101,7 @@ export function searchSource(
     const leastCost = reading.cost || (pass.typos ? COST.abbreviation : COST.context);
     const minWeight = Math.max(0, floor + leastCost);
     if (query.every((terms) => terms.some(({ weight }) => weight >= minWeight))) {
-      for (const match of findMatches(source, { ...reading, query, minWeight }, ranking))
+      for (const match of findMatches(source, { reading, query, minWeight }, ranking))
         matches.push(match);
     }
   }

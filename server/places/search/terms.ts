@@ -1,5 +1,5 @@
-/** What each word of a query may stand for in one index, and the FTS5 expression that finds it. */
-import { type Field, wordToken } from '@/server/places/store/format';
+/** What each word of a query may stand for in one index. */
+import type { Field } from '@/server/places/store/format';
 import type { TextReader } from '@/server/places/store/textReader';
 import type { Correction, Vocabulary } from '@/server/places/store/vocabulary';
 
@@ -13,8 +13,6 @@ export interface Term {
   cost: number;
   /** Of the most important place that it can match. */
   weight: number;
-  /** The FTS5 phrases that find it. */
-  phrases: string[];
 }
 
 export interface Leniency {
@@ -39,8 +37,6 @@ const MIN_UNFINISHED_TYPO_LETTERS = 5;
 /** Short enough to be an abbreviation. */
 const SHORT_WORD = /^\D{2,4}$/;
 const SECOND_TYPO_SHARE = 0.5;
-/** FTS5 reads every match of a long prefix before it returns one, but streams whole words. */
-const MAX_SPELLED_OUT: Record<Field, number> = { name: 4, context: 12 };
 
 /** One typo from 4 letters and two from 8, counting the letter that may have been dropped. */
 export function typosAllowed(word: string): number {
@@ -51,15 +47,12 @@ export function typosAllowed(word: string): number {
 export const typoCost = (edits: number, { typo }: Costs): number =>
   edits && typo * (1 + (edits - 1) * SECOND_TYPO_SHARE);
 
-/** Folded words hold no quotes, so nothing that a user types is read as FTS5 syntax. */
-const quoted = (token: string) => `"${token}"`;
-
 function likeliestCorrections(
   vocabulary: Vocabulary,
   word: string,
   { typos, isLast, costs, floor }: TermOptions,
 ) {
-  const maxEdits = Math.min(typos, typosAllowed(word));
+  const maxEdits = typos && Math.min(typos, typosAllowed(word));
   if (maxEdits === 0) return [];
   const unfinished = isLast && maxEdits === 1 && word.length >= MIN_UNFINISHED_TYPO_LETTERS;
   const minWeight = floor + typoCost(maxEdits, costs);
@@ -74,49 +67,32 @@ function likeliestCorrections(
   return fixes.slice(0, MAX_CORRECTIONS);
 }
 
-/** Only terms that the index holds, so none at all means that the query can't match there. */
-export function termsFor({ vocabularies }: TextReader, word: string, options: TermOptions): Term[] {
-  const { context, typos, isLast, costs } = options;
+function termsIn(field: Field, source: TextReader, word: string, options: TermOptions): Term[] {
+  const { typos, isLast, costs } = options;
+  const vocabulary = source.vocabularies[field];
   const terms: Term[] = [];
-  const fields: Field[] = context && word.length > 1 ? ['name', 'context'] : ['name'];
-  for (const field of fields) {
-    const vocabulary = vocabularies[field];
-    const phraseOf = (text: string) => quoted(wordToken(text, field));
-    const addWord = (text: string, cost: number) => {
-      const weight = vocabulary.weightOf(text);
-      if (weight)
-        terms.push({ text, field, isPrefix: false, cost, weight, phrases: [phraseOf(text)] });
-    };
-    const addPrefix = (text: string, cost: number) => {
-      const weight = vocabulary.bestWeightFrom(text);
-      if (!weight) return;
-      const phrases = vocabulary.completions(text, MAX_SPELLED_OUT[field])?.map(phraseOf) ?? [
-        `${phraseOf(text)}*`,
-      ];
-      terms.push({ text, field, isPrefix: true, cost, weight, phrases });
-    };
+  const add = (text: string, isPrefix: boolean, cost: number) => {
+    const weight = isPrefix ? vocabulary.bestWeightFrom(text) : vocabulary.weightOf(text);
+    if (weight) terms.push({ text, field, isPrefix, cost, weight });
+  };
 
-    addWord(word, 0);
-    for (const synonym of synonymsOf(word)) addWord(synonym, COST.synonym);
-    if (field === 'context') {
-      if (isLast && !vocabulary.weightOf(word)) addPrefix(word, COST.unfinishedContext);
-    } else if (isLast) addPrefix(word, 0);
-    else if (typos && SHORT_WORD.test(word)) addPrefix(word, COST.abbreviation);
+  add(word, false, 0);
+  for (const synonym of synonymsOf(word)) add(synonym, false, COST.synonym);
+  if (field === 'context') {
+    // "De" is more likely whole than the start of Denmark; "monte" may well go on to Montevideo.
+    const isWhole = SHORT_WORD.test(word) && vocabulary.weightOf(word) > 0;
+    if (isLast && !isWhole) add(word, true, COST.unfinishedContext);
+  } else if (isLast) add(word, true, 0);
+  else if (typos && SHORT_WORD.test(word)) add(word, true, COST.abbreviation);
 
-    for (const fix of likeliestCorrections(vocabulary, word, options)) {
-      (fix.isPrefix ? addPrefix : addWord)(fix.word, typoCost(fix.edits, costs));
-    }
-  }
+  for (const fix of likeliestCorrections(vocabulary, word, options))
+    add(fix.word, fix.isPrefix, typoCost(fix.edits, costs));
   return terms;
 }
 
-const anyPhrase = (phrases: Iterable<string>) => `(${[...phrases].join(' OR ')})`;
-
-export const anyToken = (tokens: readonly string[]): string => anyPhrase(tokens.map(quoted));
-
-export function anyTerm(terms: readonly Term[]): string {
-  const phrases = new Set<string>();
-  for (const term of terms) for (const phrase of term.phrases) phrases.add(phrase);
-  for (const phrase of phrases) if (phrases.has(`${phrase}*`)) phrases.delete(phrase);
-  return anyPhrase(phrases);
+/** Only terms that the index holds, so none at all means that the query can't match there. */
+export function termsFor(source: TextReader, word: string, options: TermOptions): Term[] {
+  const terms = termsIn('name', source, word, options);
+  if (options.context && word.length > 1) terms.push(...termsIn('context', source, word, options));
+  return terms;
 }

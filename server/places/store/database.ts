@@ -7,10 +7,10 @@ import Libsql from 'libsql';
 export type Database = Libsql.Database;
 type Parameter = string | number;
 
-/** Never creates the file. Being immutable spares every query its locks, most of its cost. */
+/** Never creates the file. Being immutable, and in one transaction, spares every query its locks. */
 export function openReadOnly(file: string): Database {
   const db = new Libsql(`${pathToFileURL(file).href}?mode=ro&immutable=1`);
-  db.exec('PRAGMA cache_size = -8192');
+  db.exec('PRAGMA cache_size = -8192; BEGIN');
   return db;
 }
 

@@ -6,6 +6,9 @@
  */
 import type { LatLon } from '@/core/geo/point';
 
+/** The longest of the `prefix` lengths below. */
+export const INDEXED_PREFIX_LETTERS = 4;
+
 export const TEXT_SCHEMA = `
   CREATE TABLE places (id INTEGER PRIMARY KEY, json TEXT NOT NULL);
   CREATE TABLE names (id INTEGER PRIMARY KEY, json TEXT NOT NULL);

@@ -9,8 +9,8 @@ import { Vocabulary } from './vocabulary';
 
 /** Names read at a time. A place can fill several rows, one for each of its names. */
 export const ROW_LIMIT = 16;
-/** A few megabytes for each index. */
-const CACHED = { names: 12_000, places: 3000 };
+/** About 15 MB for an index that fills both. */
+const CACHED = { names: 48_000, places: 12_000 };
 
 export interface TextReader {
   scale: Scale;

@@ -12,7 +12,7 @@ export interface Correction {
   isPrefix: boolean;
 }
 
-export interface Tolerance {
+interface Tolerance {
   maxEdits: number;
   /** The starts of words count too. */
   unfinished: boolean;

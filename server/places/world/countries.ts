@@ -1,17 +1,12 @@
 /** Countries, from the world-countries package (ODbL). */
-import { readFileSync } from 'node:fs';
-
 import type { FeatureCollection, MultiPolygon, Polygon } from 'geojson';
 import type { Country } from 'world-countries';
 
 import { type Bounds, boundsOf } from '@/core/geo/bounds';
 import { foldedWords } from '@/core/search/fold';
 import { gapM } from '@/server/places/extent';
-import { packageFile } from '@/server/regions/packageFile';
+import { readPackageJson } from '@/server/regions/packageFile';
 import { latLonOf, outerAreaM2, polygonsOf } from '@/server/regions/shapes/geometry';
-
-export const readPackageJson = <Data>(name: string, file: string): Data =>
-  JSON.parse(readFileSync(packageFile(name, file), 'utf8')) as Data;
 
 /** By two-letter code. */
 export function readCountries(): Map<string, Country> {

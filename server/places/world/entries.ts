@@ -12,8 +12,9 @@ import { addressLine } from '@/server/places/addressLine';
 import { boundsAround, roundedBounds, roundedPoint } from '@/server/places/extent';
 import { TOP_WEIGHT, TOWN_WEIGHT } from '@/server/places/search/costs';
 import type { Entry } from '@/server/places/store/textWriter';
+import { readPackageJson } from '@/server/regions/packageFile';
 
-import { homelandBounds, nicknamesOf, otherNamesOf, readPackageJson } from './countries';
+import { homelandBounds, nicknamesOf, otherNamesOf } from './countries';
 import type { Area, Gazetteer } from './gazetteer';
 import { LANDMARKS } from './landmarks';
 import type { Town } from './towns';

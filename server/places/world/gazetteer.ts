@@ -2,8 +2,9 @@
 import type { Country } from 'world-countries';
 
 import { fold, foldedWords } from '@/core/search/fold';
+import { readPackageJson } from '@/server/regions/packageFile';
 
-import { countryWords, readCountries, readPackageJson } from './countries';
+import { countryWords, readCountries } from './countries';
 import { readTowns, type Town } from './towns';
 
 /** A state or a country, as it appears in the addresses of places inside it. */
