@@ -12,7 +12,7 @@ import { blend, EASE_MS, easeOut, planFlight, planStraight, type Path } from './
 import { constrain, FLAT_ZOOM, GLOBE_ZOOM } from './limits';
 import { repad } from './projection';
 
-export interface Cockpit {
+interface Cockpit {
   size(): Size;
   draw(camera: Camera, padding: Insets): void;
   /** A move is about to start, so whatever is left of a gesture's inertia must stop. */

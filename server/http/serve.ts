@@ -21,7 +21,7 @@ interface ServeOptions {
   warn: Warn;
 }
 
-export interface Backend {
+interface Backend {
   url: string;
   stop: () => Promise<void>;
 }

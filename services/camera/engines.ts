@@ -5,7 +5,7 @@ import { NO_INSETS, type Camera, type Insets } from '@/core/camera/camera';
 import type { CameraEngine, CameraEvent, EngineName, Motion } from '@/core/camera/engine';
 import { engineFor, isNearHandover } from '@/core/camera/handover';
 
-export interface EngineListener {
+interface EngineListener {
   onTouch(endedMove: boolean): void;
   onHandMove(from: Camera, to: Camera): void;
   onRest(): void;
