@@ -3,11 +3,11 @@ import fc from 'fast-check';
 import { seededRandom } from '@/core/random';
 
 import { ringOf } from './shapes/geometry';
-import { scratchFolder } from './testing/scratch';
+import { scratchPaths } from './testing/scratch';
 import { areasAt, featuresAround } from './testing/tiles';
 import { createTileWriter, openTileStore } from './tileStore';
 
-const scratch = scratchFolder();
+const scratch = scratchPaths();
 const ZOOMS = { min: 8, max: 13 };
 const HERE = { lat: 10, lon: 20 };
 

@@ -3,14 +3,14 @@ import { gzipSync } from 'node:zlib';
 
 import fc from 'fast-check';
 
-import { scratchFolder } from '@/server/regions/testing/scratch';
+import { scratchPaths } from '@/server/regions/testing/scratch';
 import { tinyTown } from '@/server/regions/testing/tinyTown';
 
 import { checkExtract, MAX_EXTRACT_MB } from './checkExtract';
 import { readHeader, readObjects } from './readExtract';
 import { writeExtract } from './writeExtract';
 
-const scratch = scratchFolder();
+const scratch = scratchPaths();
 const town = readFileSync(tinyTown().write(scratch()));
 
 function saved(content) {

@@ -1,10 +1,10 @@
 import { createSketch, square } from '@/server/regions/testing/sketch';
-import { scratchFolder } from '@/server/regions/testing/scratch';
+import { scratchPaths } from '@/server/regions/testing/scratch';
 
 import { readFeatures } from './readFeatures';
 import { writeExtract } from './writeExtract';
 
-const scratch = scratchFolder();
+const scratch = scratchPaths();
 const ABSENT_WAY = { type: 'way', id: 999 };
 
 /** The geometries of what `draw` draws, in an extract that lacks the nodes that it returns. */

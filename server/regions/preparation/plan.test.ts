@@ -1,11 +1,11 @@
 import { copyFileSync, mkdirSync } from 'node:fs';
 
-import { scratchFolder } from '@/server/regions/testing/scratch';
+import { scratchPaths } from '@/server/regions/testing/scratch';
 import { tinyTown } from '@/server/regions/testing/tinyTown';
 
 import { planData } from './plan';
 
-const scratch = scratchFolder();
+const scratch = scratchPaths();
 const plan = (files, routing = true) => planData('/data', files, routing);
 const foldersOf = ({ steps }) => steps.map(({ folder }) => folder);
 

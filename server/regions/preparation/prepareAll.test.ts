@@ -9,12 +9,12 @@ import {
 } from 'node:fs';
 import path from 'node:path';
 
-import { scratchFolder } from '@/server/regions/testing/scratch';
+import { scratchPaths } from '@/server/regions/testing/scratch';
 
 import { tryLock } from './fileLock';
 import { prepareAll } from './prepareAll';
 
-const scratch = scratchFolder();
+const scratch = scratchPaths();
 const script = require.resolve('@/server/regions/testing/standInJob');
 
 let root;

@@ -2,14 +2,14 @@ import { mkdirSync } from 'node:fs';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { surveyExtract } from '@/server/regions/survey/surveyExtract';
-import { scratchFolder } from '@/server/regions/testing/scratch';
+import { scratchPaths } from '@/server/regions/testing/scratch';
 import { tinyTown } from '@/server/regions/testing/tinyTown';
 
 import { buildGraph } from './buildGraph';
 import { loadEngine } from './engine';
 import { openRouter } from './router';
 
-const scratch = scratchFolder();
+const scratch = scratchPaths();
 const ENGLAND = { lat: 50.8, lon: -0.3 };
 const hasEngine = /^(linux (x64|arm64)|darwin arm64)$/.test(`${process.platform} ${process.arch}`);
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { surveyExtract } from '@/server/regions/survey/surveyExtract';
-import { scratchFolder } from '@/server/regions/testing/scratch';
+import { scratchPaths } from '@/server/regions/testing/scratch';
 import { createSketch, square } from '@/server/regions/testing/sketch';
 import { areasAt, featuresAround, surfaceAt } from '@/server/regions/testing/tiles';
 import { tinyTown } from '@/server/regions/testing/tinyTown';
@@ -12,7 +12,7 @@ import { drawFeature } from './drawFeature';
 import { createGround } from './ground';
 import { heightOf } from './tagRules';
 
-const scratch = scratchFolder();
+const scratch = scratchPaths();
 
 function tilesOf(sketch) {
   const [extract, file] = [sketch.write(scratch()), scratch()];

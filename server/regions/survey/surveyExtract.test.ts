@@ -1,14 +1,14 @@
 import { contains, lonSpanDeg } from '@/core/geo/bounds';
 import { distanceM } from '@/core/geo/point';
 import { ringOf } from '@/server/regions/shapes/geometry';
-import { scratchFolder } from '@/server/regions/testing/scratch';
+import { scratchPaths } from '@/server/regions/testing/scratch';
 import { createSketch, square } from '@/server/regions/testing/sketch';
 import { tinyTown } from '@/server/regions/testing/tinyTown';
 
 import { drivingSideOf } from './drivingSide';
 import { surveyExtract } from './surveyExtract';
 
-const scratch = scratchFolder();
+const scratch = scratchPaths();
 const surveyOf = (sketch, box?) => surveyExtract(sketch.write(scratch(), box));
 
 test('a region is named after its main town and opens among its shops', () => {

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 /** Gives paths in a folder that is removed after the test file has run. */
-export function scratchFolder() {
+export function scratchPaths() {
   const folder = mkdtempSync(path.join(tmpdir(), 'regions-'));
   afterAll(() => rmSync(folder, { recursive: true, force: true }));
   let count = 0;
