@@ -80,7 +80,14 @@ function inferMotion(anchor: Fix, fix: Fix, previous: Motion | undefined) {
   const movedM = distanceM(anchor, fix);
   const elapsedS = secondsBetween(anchor, fix);
   if (movedM >= stretchM) {
-    return { anchor: fix, speedMps: movedM / elapsedS, courseDeg: bearingDeg(anchor, fix) };
+    // It trails half a stretch behind. Set on a fix, it would turn that one's error into speed.
+    const share = 1 - stretchM / 2 / movedM;
+    const timeMs = anchor.timeMs + share * (fix.timeMs - anchor.timeMs);
+    return {
+      anchor: { ...blendPoints(anchor, fix, share), timeMs },
+      speedMps: movedM / elapsedS,
+      courseDeg: bearingDeg(anchor, fix),
+    };
   }
   return {
     anchor: stretchM / elapsedS < RULES.movingMps ? fix : anchor,

@@ -112,9 +112,9 @@ describe('keeping its place', () => {
     const t = traveller(STRAIGHT).go('0,0 0,100').stand(0, 110, 5);
     const motion = () => t.state.tracking.filter.believed;
     expect(motion()).toMatchObject({ speedMps: 0, measured: true });
-    for (const y of [120, 130, 140]) t.fix(0, y, { speedMps: 0 });
+    for (const y of [120, 130, 140, 150, 160]) t.fix(0, y, { speedMps: 0 });
     expect(motion()).toMatchObject({ speedMps: near(10, 1), measured: false });
-    expect(t.state.progress.alongM).toEqual(near(140));
+    expect(t.state.progress.alongM).toEqual(near(160));
   });
 
   test('coarse fixes cause no reroute and no arrival', () => {

@@ -96,9 +96,10 @@ function survivors(branches: Guess[]): Guess[] {
 function travelBetween(before: Motion, now: Motion, limits: ModeThresholds) {
   const elapsedS = secondsBetween(before, now);
   const fasterMps = Math.max(before.speedMps, now.speedMps);
-  // A speed from positions is as the crow flies, so it errs on the slow side.
-  const speedMps = now.measured ? (before.speedMps + now.speedMps) / 2 : fasterMps;
-  const driftMps = now.measured ? 0.7 + 0.1 * speedMps : 1 + 0.5 * speedMps;
+  // Across a silence, a speed from positions is as the crow flies, and so too slow.
+  const cutsCorners = !now.measured && elapsedS * 1000 >= RULES.silenceMs;
+  const speedMps = cutsCorners ? fasterMps : (before.speedMps + now.speedMps) / 2;
+  const driftMps = now.measured ? 0.7 + 0.1 * speedMps : 2 + 0.5 * speedMps;
   const changeM = (Math.abs(now.speedMps - before.speedMps) * elapsedS) / 2;
   const furthestM = reachM(fasterMps, elapsedS, limits);
   const expectedM = speedMps * elapsedS;
