@@ -6,7 +6,7 @@ import { contains } from '@/core/geo/bounds';
 
 import { openLocalData } from './localData';
 import { loadEngine } from './regions/routing/engine';
-import { letChildrenRunTypeScript, scratchFolder } from './regions/testing/scratch';
+import { letChildrenRunTypeScript, scratchPaths } from './regions/testing/scratch';
 import { featuresAround, surfaceAt } from './regions/testing/tiles';
 import { tinyTown } from './regions/testing/tinyTown';
 
@@ -17,7 +17,7 @@ jest.mock('./regions/routing/engine', () => {
 jest.setTimeout(600_000);
 letChildrenRunTypeScript();
 
-const scratch = scratchFolder();
+const scratch = scratchPaths();
 const dataDir = scratch();
 
 async function open(regionFiles) {
