@@ -66,6 +66,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.field,
   },
   icon: { marginHorizontal: space.m },
-  input: { flex: 1, height: size.bar },
-  text: { fontFamily: typography.body.fontFamily, paddingLeft: 0, paddingRight: space.m },
+  input: { flex: 1, height: size.bar, marginRight: space.s },
+  text: { fontFamily: typography.body.fontFamily, paddingHorizontal: 0 },
 });

@@ -8,7 +8,7 @@ import { bearingAt, lineOf, pointAt, stepStartM } from '@/core/route/line';
 import { size, space } from '@/style/tokens';
 
 /** Past the tip of the turn's arrow. */
-const AFTER_ARROW_M = 30;
+const AFTER_ARROW_M = 40;
 /** From this angle the arrow points sideways, and the bubble can stand on the corner. */
 const CORNER_DEG = 60;
 /** Neither map reports a bubble's width, so it is judged from the name's length. */

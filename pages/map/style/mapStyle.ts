@@ -11,7 +11,7 @@ import { WORLD_TILE_ZOOMS } from '@/core/map/worldTiles';
 import { overNames, underNames } from '@/pages/map/scene/lineLayers';
 
 import { byZoom, mapZoom } from './expressions';
-import { houseNumbers, streetLabels } from './streetLabels';
+import { doorLabels, streetLabels } from './streetLabels';
 import { raisedBuildings, streetGround } from './streetLayers';
 import { worldBorders, worldGround, worldLabels } from './worldLayers';
 
@@ -74,7 +74,7 @@ export function mapStyle(look: MapLook): StyleSpecification {
       worldBorders(look),
       globe,
       ...(threeD ? [raisedBuildings] : []),
-      houseNumbers,
+      ...doorLabels,
       ...underNames,
       ...streetLabels,
       ...worldLabels(look),

@@ -41,25 +41,24 @@ const names = (
 
 const UNDER_ICON = { 'text-anchor': 'top', 'text-font': FONTS.medium, 'text-size': 11.5 } as const;
 
-/** Drawn under a route, whose line they would otherwise chop up. */
-export const houseNumbers = names('house', {
-  classes: ['house'],
-  minzoom: 17.2,
-  color: palette.faintText,
-  layout: {
-    // One door can have a long list of numbers.
-    'text-field': [
-      'slice',
-      ['get', 'name'],
-      0,
-      ['index-of', ',', ['concat', ['get', 'name'], ',']],
-    ],
-    'text-size': 10,
-    'text-padding': 8,
-  },
-});
-
-export const streetLabels: SymbolLayerSpecification[] = [
+/** House numbers and shops go under a route, whose line they would otherwise chop up. */
+export const doorLabels: SymbolLayerSpecification[] = [
+  names('house', {
+    classes: ['house'],
+    minzoom: 17.2,
+    color: palette.faintText,
+    layout: {
+      // One door can have a long list of numbers.
+      'text-field': [
+        'slice',
+        ['get', 'name'],
+        0,
+        ['index-of', ',', ['concat', ['get', 'name'], ',']],
+      ],
+      'text-size': 10,
+      'text-padding': 8,
+    },
+  }),
   names('poi', {
     classes: ['poi'],
     minzoom: 15,
@@ -71,6 +70,9 @@ export const streetLabels: SymbolLayerSpecification[] = [
       'text-padding': byZoom([15, 14], [18, 4]),
     },
   }),
+];
+
+export const streetLabels: SymbolLayerSpecification[] = [
   names('waterway', {
     along: 'waterway',
     classes: ['river', 'stream'],
