@@ -118,8 +118,9 @@ function readingsOf(fix: Fix, { believed, stoppedAt }: FixFilter) {
 
 function believe(fix: Fix, before: Fix, from: FixFilter, limits: ModeThresholds): FixFilter {
   const read = readingsOf(fix, from);
-  const inferred = inferMotion(from.anchor ?? fix, fix, from.believed);
-  const speedMps = read.speedMps ?? Math.min(inferred.speedMps, limits.topSpeedMps);
+  const complete = read.speedMps !== undefined && read.courseDeg !== undefined;
+  const inferred = complete ? undefined : inferMotion(from.anchor ?? fix, fix, from.believed);
+  const speedMps = read.speedMps ?? Math.min(inferred?.speedMps ?? 0, limits.topSpeedMps);
   const moving = speedMps >= RULES.movingMps;
   return {
     believed: {
@@ -128,7 +129,7 @@ function believe(fix: Fix, before: Fix, from: FixFilter, limits: ModeThresholds)
       timeMs: fix.timeMs,
       accuracyM: accuracyOf(fix),
       speedMps,
-      courseDeg: moving ? (read.courseDeg ?? inferred.courseDeg) : undefined,
+      courseDeg: moving ? (read.courseDeg ?? inferred?.courseDeg) : undefined,
       measured: read.speedMps !== undefined,
       latest:
         read.courseDeg === undefined
@@ -136,7 +137,7 @@ function believe(fix: Fix, before: Fix, from: FixFilter, limits: ModeThresholds)
           : { courseDeg: read.courseDeg, trust: moving ? 1 : 0 },
     },
     paceMps: distanceM(before, fix) / secondsBetween(before, fix),
-    anchor: inferred.anchor,
+    anchor: inferred?.anchor ?? fix,
     stoppedAt: read.stoppedAt,
     doubted: [],
   };
