@@ -11,7 +11,7 @@ import { createPilot } from '@/core/camera/pilot';
 import { repad } from '@/core/camera/projection';
 import { wrap180, wrap360 } from '@/core/geo/angles';
 
-export interface NativeMap {
+interface NativeMap {
   setCamera(camera: GoogleCamera): void;
   getCamera(): Promise<GoogleCamera>;
 }
