@@ -53,8 +53,8 @@ export class Answers {
   }
 
   /** Always local: Nominatim can't match half a word, and its public server forbids trying. */
-  suggest(request: SearchRequest): PlaceResult[] {
-    return this.#local.places.search({ ...request, typing: true });
+  suggest({ text, near }: SearchRequest): PlaceResult[] {
+    return this.#local.places.search({ text, near, typing: true });
   }
 
   async search(request: SearchRequest, caller: Caller): Promise<Answer<PlaceResult[]>> {

@@ -21,7 +21,8 @@ export function matchName(
   query: readonly (readonly Term[])[],
   costs: Costs,
 ): NameMatch | undefined {
-  const words = name.split(' ');
+  // Most names are one word, and `split` is slow.
+  const words = name.includes(' ') ? name.split(' ') : [name];
   const typed = words.map(() => false);
   let cost = 0;
   let untypedLetters = 0;

@@ -96,11 +96,13 @@ export function rewordings(
   ].filter((kept) => kept.length > 0 && kept.length < words.length);
 
   const likeliest = respaced.sort((a, b) => b.weight - a.weight).slice(0, MAX_VARIANTS);
+  const cost = COST.rewording;
   return [
-    ...likeliest.map((variant) => ({ words: variant.words, openEnded: false })),
+    ...likeliest.map((variant) => ({ words: variant.words, openEnded: false, cost })),
     ...shortened.map((kept) => ({
       words: kept,
       openEnded: openEnded && kept.at(-1) === words.at(-1),
+      cost,
     })),
-  ].map((variant) => ({ ...variant, cost: COST.rewording }));
+  ];
 }

@@ -84,9 +84,10 @@ export function searchSource(
           }),
         ]
       : [plain];
-  const readings = source.house
-    ? [...texts, ...texts.flatMap(houseReadings)].slice(0, MAX_READINGS)
-    : texts;
+  const readings =
+    source.house && plain.words.length > 1
+      ? [...texts, ...texts.flatMap(houseReadings)].slice(0, MAX_READINGS)
+      : texts;
 
   const matches: Match[] = [];
   for (const reading of readings) {

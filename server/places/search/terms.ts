@@ -1,7 +1,7 @@
 /** What each word of a query may stand for in one index. */
 import type { Field } from '@/server/places/store/format';
 import type { TextReader } from '@/server/places/store/textReader';
-import type { Correction, Vocabulary } from '@/server/places/store/vocabulary';
+import type { Correction } from '@/server/places/store/vocabulary';
 
 import { synonymsOf } from './commonWords';
 import { COST, type Costs } from './costs';
@@ -48,7 +48,8 @@ export const typoCost = (edits: number, { typo }: Costs): number =>
   edits && typo * (1 + (edits - 1) * SECOND_TYPO_SHARE);
 
 function likeliestCorrections(
-  vocabulary: Vocabulary,
+  field: Field,
+  source: TextReader,
   word: string,
   { typos, isLast, costs, floor }: TermOptions,
 ) {
@@ -58,8 +59,8 @@ function likeliestCorrections(
   const minWeight = floor + typoCost(maxEdits, costs);
   const promise = ({ weight, edits, isPrefix }: Correction) =>
     weight - typoCost(edits, costs) - (isPrefix ? costs.unfinished : 0);
-  const fixes = vocabulary
-    .corrections(word, { maxEdits, unfinished, minWeight })
+  const fixes = source
+    .corrections(field, word, { maxEdits, unfinished, minWeight })
     .filter(
       (fix) => Math.max(word.length, fix.word.length) >= 4 * fix.edits && promise(fix) >= floor,
     )
@@ -85,7 +86,7 @@ function termsIn(field: Field, source: TextReader, word: string, options: TermOp
   } else if (isLast) add(word, true, 0);
   else if (typos && SHORT_WORD.test(word)) add(word, true, COST.abbreviation);
 
-  for (const fix of likeliestCorrections(vocabulary, word, options))
+  for (const fix of likeliestCorrections(field, source, word, options))
     add(fix.word, fix.isPrefix, typoCost(fix.edits, costs));
   return terms;
 }

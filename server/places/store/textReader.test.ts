@@ -6,7 +6,7 @@ import { createDatabase, openReadOnly } from './database';
 import { createTextReader } from './textReader';
 import { createTextWriter } from './textWriter';
 
-it('gives the same names whichever look-ups came before', () => {
+it('gives the same names and corrections whichever look-ups came before', () => {
   const folder = mkdtempSync(path.join(tmpdir(), 'text-reader-'));
   const file = path.join(folder, 'index.sqlite');
   const { db, finish } = createDatabase(file);
@@ -20,7 +20,11 @@ it('gives the same names whichever look-ups came before', () => {
   const stored = openReadOnly(file);
   const reader = createTextReader(stored, 'world');
   const counts = [5.5, 0, 5, 7, 3].map((minWeight) => reader.names('"par"*', minWeight).length);
+  const fixes = [5.5, 0, 7, 3].map(
+    (minWeight) => reader.corrections('name', 'pars', { maxEdits: 1, minWeight }).length,
+  );
   stored.close();
   rmSync(folder, { recursive: true });
   expect(counts).toEqual([1, 3, 2, 0, 3]);
+  expect(fixes).toEqual([1, 2, 0, 2]);
 });

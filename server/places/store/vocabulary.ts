@@ -12,7 +12,7 @@ export interface Correction {
   isPrefix: boolean;
 }
 
-interface Tolerance {
+export interface Tolerance {
   maxEdits: number;
   /** The starts of words count too. */
   unfinished: boolean;
