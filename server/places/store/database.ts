@@ -39,15 +39,18 @@ export function createDatabase(file: string): { db: Database; finish(): void } {
 }
 
 /**
- * Prepares a query whose one column, `json`, holds JSON. The rows come back joined in one string,
- * which is several times quicker than having the driver build each of them.
+ * Prepares a query whose one column, `json`, holds JSON. The rows come back as the text of one
+ * array, which is several times quicker than having the driver build each of them.
  */
+export function textQuery(db: Database, sql: string): (...parameters: Parameter[]) => string {
+  const joined = `'[' || coalesce(group_concat(json), '') || ']'`;
+  const statement = db.prepare(`SELECT ${joined} FROM (${sql})`).raw();
+  return (...parameters) => (statement.get(parameters) as [string])[0];
+}
+
 export function jsonQuery<Row>(db: Database, sql: string): (...parameters: Parameter[]) => Row[] {
-  const statement = db.prepare(`SELECT group_concat(json) FROM (${sql})`).raw();
-  return (...parameters) => {
-    const [joined] = statement.get(parameters) as [string | null];
-    return joined ? (JSON.parse(`[${joined}]`) as Row[]) : [];
-  };
+  const read = textQuery(db, sql);
+  return (...parameters) => JSON.parse(read(...parameters)) as Row[];
 }
 
 /** Streams the rows of a query whose one column holds JSON. */
