@@ -47,3 +47,9 @@ it('spreads the labels of routes that run side by side', () => {
   // A label is a quarter as wide as a small phone's map.
   expect(Math.min(distanceM(west, middle), distanceM(middle, east))).toBeGreaterThan(2500);
 });
+
+it('keeps labels from under the destination pin', () => {
+  const end = at(10_000, 0);
+  const lines = [0, 600].map((asideM) => measureLine([at(0, 0), at(9000, asideM), end]));
+  for (const label of labelPoints(lines)) expect(distanceM(label, end)).toBeGreaterThan(2000);
+});

@@ -43,12 +43,13 @@ const apartness = (a: LatLon, b: LatLon, scale: number): number =>
     distanceM(a, { lat: b.lat, lon: a.lon }) / (LABEL_PX.height * scale),
   );
 
-/** For each line, a point that is far from the other lines and leaves their labels uncovered. */
+/** For each line, a point that is far from the other lines and clear of their labels and the pin. */
 export function labelPoints(lines: readonly Line[]): LatLon[] {
   const labels = lines.map((line) => pointAt(line, line.lengthM / 2));
   if (lines.length < 2) return labels;
   const samples = lines.map((line) => samplesOf(line, SAMPLES));
   const scale = metresPerPx(samples.flat());
+  const pins = lines.map((line) => pointAt(line, line.lengthM));
   const candidates = lines.map((line, index) => {
     const otherLines = samples.filter((_, other) => other !== index).flat();
     const spots = samplesOf(line, CANDIDATES, END_MARGIN).map((point) => ({
@@ -62,7 +63,7 @@ export function labelPoints(lines: readonly Line[]): LatLon[] {
   // Each label moves to its best spot given the others, which may then free a better one for them.
   for (let round = 0; round < ROUNDS; round++) {
     candidates.forEach((spots, index) => {
-      const others = labels.filter((_, other) => other !== index);
+      const others = [...labels.filter((_, other) => other !== index), ...pins];
       const best = maxBy(spots, ({ point, roomM }) => {
         const clear = Math.min(1, ...others.map((other) => apartness(point, other, scale)));
         return Math.sqrt(roomM + 1) * clear ** OVERLAP_WEIGHT;
