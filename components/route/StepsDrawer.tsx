@@ -33,7 +33,7 @@ export function StepsDrawer({ plan, route, onClose }: Props) {
       <View style={styles.header}>
         <DrawerHeader
           title={<RouteFigures route={route} variant="title" />}
-          subtitle={`${MODE_LOOKS[plan.mode].label} to ${label} · ${route.steps.length} steps`}
+          subtitle={`${MODE_LOOKS[plan.mode].label} to ${label} · ${route.steps.length}\u00a0steps`}
           onClose={onClose}
         />
       </View>
